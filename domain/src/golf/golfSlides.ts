@@ -1,0 +1,8 @@
+import type { SlideBase, SlideSource } from '../slides/slideSource';
+
+export type GolfSlide = SlideBase<'golf'>;
+
+export const golfSlideSource: SlideSource<GolfSlide> = {
+  getFeedKeys: () => [],
+  buildSlides: () => [],
+};
