@@ -1,0 +1,145 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { FeedKey } from '@rafters/domain/feeds/feedKey';
+import { SECOND_MS } from '@rafters/domain/time/durations';
+
+import type { Providers } from '../../providers/providers';
+import type { FeedContext, FeedDefinition, FeedSnapshot } from '../feedDefinition';
+import { FeedError, getFeedErrorCode } from '../feedError';
+import { createFailedRecord, createLoadedRecord } from './feedRecords';
+import { EMPTY_FEED_RECORD, type FeedRecord, type FeedStore, type StoredFeed } from './feedStore';
+
+export const LEASE_DURATION_MS = 30 * SECOND_MS;
+/** How soon a caller that was given the last value during a refresh asks again. */
+const LEASE_RETRY_MS = 500;
+/** How long a caller that has no value to fall back on waits for another instance's refresh. */
+const FIRST_VALUE_TIMEOUT_MS = 10 * SECOND_MS;
+const FIRST_VALUE_POLL_MS = 100;
+
+export interface FeedCacheOptions {
+  store: FeedStore;
+  definitions: FeedDefinition[];
+  providers: Partial<Providers>;
+  getNowMs: () => number;
+}
+
+/** Returns the pending promise for `key`, or starts `run` and keeps its promise until it settles. */
+function sharePending<Value>(
+  pending: Map<string, Promise<Value>>,
+  key: string,
+  run: () => Promise<Value>,
+): Promise<Value> {
+  const promise = pending.get(key) ?? run().finally(() => pending.delete(key));
+  pending.set(key, promise);
+  return promise;
+}
+
+/** A read-through cache shared by all accounts. A lease lets one caller refresh an expired feed. */
+export class FeedCache {
+  private readonly options: FeedCacheOptions;
+  private readonly pendingReads = new Map<string, Promise<StoredFeed>>();
+  private readonly pendingRefreshes = new Map<string, Promise<FeedRecord>>();
+
+  constructor(options: FeedCacheOptions) {
+    this.options = options;
+  }
+
+  isPublicKey(key: string): boolean {
+    const definition = this.findDefinition(key);
+    return definition !== undefined && !definition.isInternal;
+  }
+
+  /** `authorizeMiss` runs for a key that has never been cached, and can refuse it by throwing. */
+  async getRecord(key: string, authorizeMiss?: () => Promise<void>): Promise<FeedRecord> {
+    const definition = this.findDefinition(key);
+    if (!definition) throw new FeedError('invalid-key', `No feed has the key "${key}"`);
+
+    const stored = await sharePending(this.pendingReads, key, () => this.options.store.read(key));
+    if (stored.record && stored.record.refreshAt > this.options.getNowMs()) return stored.record;
+    if (!stored.record) await authorizeMiss?.();
+
+    const hasPendingRefresh = this.pendingRefreshes.has(key);
+    const refresh = sharePending(this.pendingRefreshes, key, () =>
+      this.refresh(key, definition, stored),
+    );
+    const { record } = stored;
+    if (!hasPendingRefresh || !record?.value) return refresh;
+    // A prompt refresh is worth waiting for; a provider that hangs holds up only the lease holder.
+    return Promise.race([refresh, sleep(LEASE_RETRY_MS).then(() => this.deferRefresh(record))]);
+  }
+
+  /** Returns the feed's last good value, and throws `FeedError` when it has none. */
+  async readFeed<Data>(key: FeedKey<Data>): Promise<FeedSnapshot<Data>> {
+    const { value, error, refreshAt } = await this.getRecord(key);
+    if (!value)
+      throw new FeedError(
+        error ?? 'unavailable',
+        `Feed "${key}" has no value (${error ?? 'unavailable'})`,
+      );
+    const { fetchedAt, cadenceSeconds } = value;
+    return { data: JSON.parse(value.json) as Data, fetchedAt, cadenceSeconds, refreshAt };
+  }
+
+  private findDefinition(key: string): FeedDefinition | undefined {
+    return this.options.definitions.find((definition) => definition.keyPattern.test(key));
+  }
+
+  private deferRefresh(record: FeedRecord): FeedRecord {
+    return { ...record, refreshAt: this.options.getNowMs() + LEASE_RETRY_MS };
+  }
+
+  private async refresh(
+    key: string,
+    definition: FeedDefinition,
+    stored: StoredFeed,
+  ): Promise<FeedRecord> {
+    const { getNowMs, store } = this.options;
+    const previous = stored.record ?? EMPTY_FEED_RECORD;
+    const nowMs = getNowMs();
+    const hasLease =
+      previous.leaseExpiresAt <= nowMs && (await stored.acquireLease(nowMs + LEASE_DURATION_MS));
+    if (!hasLease)
+      return previous.value ? this.deferRefresh(previous) : this.waitForFirstValue(key);
+
+    let record: FeedRecord;
+    try {
+      const result = await definition.load(this.createContext(key, definition, previous, nowMs));
+      record = createLoadedRecord(previous, result, nowMs);
+    } catch (error) {
+      console.warn(`Refresh of feed "${key}" failed: ${String(error)}`);
+      record = createFailedRecord(previous, getFeedErrorCode(error), getNowMs());
+    }
+    await store.write(key, record);
+    return record;
+  }
+
+  private async waitForFirstValue(key: string): Promise<FeedRecord> {
+    for (let elapsedMs = 0; elapsedMs < FIRST_VALUE_TIMEOUT_MS; elapsedMs += FIRST_VALUE_POLL_MS) {
+      await sleep(FIRST_VALUE_POLL_MS);
+      const { record } = await this.options.store.read(key);
+      if (record && record.leaseExpiresAt <= this.options.getNowMs()) return record;
+    }
+    return this.deferRefresh(EMPTY_FEED_RECORD);
+  }
+
+  private createContext(
+    key: string,
+    definition: FeedDefinition,
+    { value }: FeedRecord,
+    nowMs: number,
+  ): FeedContext<unknown> {
+    return {
+      params: definition.keyPattern.exec(key)?.slice(1) ?? [],
+      nowMs,
+      previous: value ? JSON.parse(value.json) : undefined,
+      getProvider: <Name extends keyof Providers>(name: Name): Providers[Name] => {
+        const provider = this.options.providers[name];
+        if (!provider)
+          throw new FeedError('not-configured', `No URL is set for the ${name} provider`);
+        return provider;
+      },
+      readFeed: (sourceKey) => this.readFeed(sourceKey),
+      readOptionalFeed: (sourceKey) => this.readFeed(sourceKey).catch(() => undefined),
+    };
+  }
+}

@@ -1,0 +1,1 @@
+export type F1Provider = object;

@@ -1,0 +1,3 @@
+import type { FeedDefinition } from '../feedDefinition';
+
+export const golfFeeds: FeedDefinition[] = [];
