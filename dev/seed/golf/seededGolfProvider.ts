@@ -1,0 +1,5 @@
+import type { GolfProvider } from '@rafters/functions/feeds/golf/golfProvider';
+
+export function createSeededGolfProvider(getNowMs: () => number): GolfProvider {
+  return { getNowMs };
+}

@@ -1,0 +1,5 @@
+import type { WorldCupProvider } from '@rafters/functions/feeds/worldCup/worldCupProvider';
+
+export function createSeededWorldCupProvider(getNowMs: () => number): WorldCupProvider {
+  return { getNowMs };
+}
