@@ -1,0 +1,176 @@
+import { sumBy } from '../collections/arrays';
+import type { Size } from '../slides/layout';
+import type { BracketColumn, BracketMatchup } from './bracket';
+import { type CardMetrics, getCardMetrics, MIN_HEIGHT_WITH_FOOTER } from './cardMetrics';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** `x` and `y` are the top left corner. */
+export interface CardFrame extends Point, CardMetrics {
+  matchup: BracketMatchup;
+}
+
+export interface LabelFrame extends Point {
+  text: string;
+  width: number;
+  isCurrent: boolean;
+}
+
+export interface Connector {
+  /** The id of the matchup whose winner follows the line. */
+  matchupId: string;
+  points: Point[];
+}
+
+/** Every length is in canvas units. */
+export interface BracketGeometry {
+  labels: LabelFrame[];
+  cards: CardFrame[];
+  connectors: Connector[];
+}
+
+export const LABEL_HEIGHT = 46;
+const COLUMN_GAP = 56;
+const NARROW_COLUMN_GAP = 32;
+const NARROW_COLUMN_WIDTH = 400;
+const CURRENT_COLUMN_WEIGHT = 1.5;
+const CARD_GAP_RATIO = 0.09;
+const STACKED_ROUND_GAP = 28;
+const STACKED_CARD_GAP = 16;
+
+function getCenter({ x, y, width, height }: CardFrame): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function getLabel(column: BracketColumn, origin: Point, width: number): LabelFrame {
+  return { ...origin, width, text: column.label, isCurrent: column.isCurrent ?? false };
+}
+
+/** Pairs each card with the card that its winner enters, where that card is in `cards`. */
+function getLinks(cards: CardFrame[]): { source: CardFrame; target: CardFrame }[] {
+  const cardsById = new Map(cards.map((card) => [card.matchup.id, card]));
+  return cards.flatMap((source) => {
+    const target = cardsById.get(source.matchup.nextMatchupId ?? '');
+    return target ? [{ source, target }] : [];
+  });
+}
+
+/**
+ * Divides a column into equal lanes and returns each matchup's lane. A play-in column, which is
+ * shorter than the column that it feeds, takes the lanes of the matchups that it feeds.
+ */
+function getLanes(
+  { matchups }: BracketColumn,
+  nextColumn: BracketColumn | undefined,
+): { laneCount: number; laneIndexes: number[] } {
+  const targets = nextColumn?.matchups ?? [];
+  const targetIndexes = matchups.map(({ nextMatchupId }) =>
+    targets.findIndex(({ id }) => id === nextMatchupId),
+  );
+  const hasDistinctTargets =
+    !targetIndexes.includes(-1) && new Set(targetIndexes).size === matchups.length;
+  return hasDistinctTargets && matchups.length < targets.length
+    ? { laneCount: targets.length, laneIndexes: targetIndexes }
+    : { laneCount: matchups.length, laneIndexes: matchups.map((_, index) => index) };
+}
+
+function getHorizontalConnector(source: CardFrame, target: CardFrame): Connector {
+  const isRightward = target.x > source.x;
+  const start = { x: source.x + (isRightward ? source.width : 0), y: getCenter(source).y };
+  const end = { x: target.x + (isRightward ? 0 : target.width), y: getCenter(target).y };
+  const elbowX = (start.x + end.x) / 2;
+  return {
+    matchupId: source.matchup.id,
+    points: [start, { x: elbowX, y: start.y }, { x: elbowX, y: end.y }, end],
+  };
+}
+
+/** Lays out the rounds from left to right. */
+export function getColumnGeometry(columns: BracketColumn[], size: Size): BracketGeometry {
+  const isNarrow = size.width / columns.length < NARROW_COLUMN_WIDTH;
+  const columnGap = isNarrow ? NARROW_COLUMN_GAP : COLUMN_GAP;
+  const lanesHeight = size.height - LABEL_HEIGHT;
+
+  const plans = columns.map((column, index) => {
+    const { laneCount, laneIndexes } = getLanes(column, columns[index + 1]);
+    const laneHeight = lanesHeight / laneCount;
+    const maxCardHeight = laneHeight * (1 - CARD_GAP_RATIO);
+    const needsWidth = isNarrow || maxCardHeight < MIN_HEIGHT_WITH_FOOTER;
+    const weight = column.isCurrent && needsWidth ? CURRENT_COLUMN_WEIGHT : 1;
+    return { column, laneIndexes, laneHeight, maxCardHeight, weight };
+  });
+  const widthPerWeight =
+    (size.width - columnGap * (columns.length - 1)) / sumBy(plans, ({ weight }) => weight);
+
+  const labels: LabelFrame[] = [];
+  const cards: CardFrame[] = [];
+  let x = 0;
+  for (const { column, laneIndexes, laneHeight, maxCardHeight, weight } of plans) {
+    const metrics = getCardMetrics({ width: weight * widthPerWeight, height: maxCardHeight });
+    labels.push(getLabel(column, { x, y: 0 }, metrics.width));
+
+    for (const [index, matchup] of column.matchups.entries()) {
+      const centerY = LABEL_HEIGHT + ((laneIndexes[index] ?? index) + 0.5) * laneHeight;
+      const y = centerY - metrics.height / 2;
+      cards.push({ ...metrics, x, y, matchup });
+    }
+    x += metrics.width + columnGap;
+  }
+  const connectors = getLinks(cards).map(({ source, target }) =>
+    getHorizontalConnector(source, target),
+  );
+  return { labels, cards, connectors };
+}
+
+function getVerticalConnector(source: CardFrame, target: CardFrame): Connector {
+  const isDownward = target.y > source.y;
+  const start = { x: getCenter(source).x, y: source.y + (isDownward ? source.height : 0) };
+  const end = { x: getCenter(target).x, y: target.y + (isDownward ? 0 : target.height) };
+  // The horizontal run stays above the label of the lower round.
+  const elbowY = Math.min(start.y, end.y) + STACKED_ROUND_GAP / 2;
+  return {
+    matchupId: source.matchup.id,
+    points: [start, { x: start.x, y: elbowY }, { x: end.x, y: elbowY }, end],
+  };
+}
+
+/**
+ * Lays out the rounds from top to bottom, at most two cards abreast, for a portrait screen. Only a
+ * round of one matchup gets connectors, because other lines would cross a card or a label.
+ */
+export function getStackedGeometry(columns: BracketColumn[], size: Size): BracketGeometry {
+  const getRowCount = ({ matchups }: BracketColumn): number => Math.ceil(matchups.length / 2);
+  const rowCount = sumBy(columns, getRowCount);
+  const fixedHeight =
+    columns.length * LABEL_HEIGHT +
+    (columns.length - 1) * STACKED_ROUND_GAP +
+    (rowCount - columns.length) * STACKED_CARD_GAP;
+  const maxCardHeight = (size.height - fixedHeight) / rowCount;
+
+  const labels: LabelFrame[] = [];
+  const cards: CardFrame[] = [];
+  let y = 0;
+  for (const column of columns) {
+    const width = column.matchups.length === 1 ? size.width : (size.width - STACKED_CARD_GAP) / 2;
+    const metrics = getCardMetrics({ width, height: maxCardHeight });
+    labels.push(getLabel(column, { x: 0, y }, size.width));
+    const rowPitch = metrics.height + STACKED_CARD_GAP;
+
+    for (const [index, matchup] of column.matchups.entries()) {
+      cards.push({
+        ...metrics,
+        x: index < getRowCount(column) ? 0 : width + STACKED_CARD_GAP,
+        y: y + LABEL_HEIGHT + (index % getRowCount(column)) * rowPitch,
+        matchup,
+      });
+    }
+    y += LABEL_HEIGHT + getRowCount(column) * rowPitch - STACKED_CARD_GAP + STACKED_ROUND_GAP;
+  }
+  const connectors = getLinks(cards)
+    .filter(({ target }) => target.width === size.width)
+    .map(({ source, target }) => getVerticalConnector(source, target));
+  return { labels, cards, connectors };
+}

@@ -1,0 +1,122 @@
+import type { BracketMatchup } from '@rafters/domain/brackets/bracket';
+import type { CardMetrics } from '@rafters/domain/brackets/cardMetrics';
+import { getMatchupStatusParts, joinFittingParts } from '@rafters/domain/brackets/matchupStatus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SLIDE_COLORS } from '@/constants/colors';
+
+import { Box, Panel, Row } from '../shared/Box';
+import { useSlideClock } from '../shared/slideEnvironment';
+import { SlideIcon } from '../shared/SlideIcon';
+import { SlideText } from '../shared/SlideText';
+import { MatchupSideRow, ROW_RATIOS } from './MatchupSideRow';
+
+const SIDE_STATUS_WIDTH = 190;
+const MIN_WIDTH_WITH_SIDE_STATUS = 500;
+const CORNER_RADIUS = 12;
+
+interface MatchupCardProps {
+  matchup: BracketMatchup;
+  /** From `getCardMetrics`. */
+  metrics: CardMetrics;
+}
+
+interface StatusProps {
+  parts: string[];
+  isLive: boolean;
+}
+
+export function MatchupCard({ matchup, metrics }: MatchupCardProps): ReactElement {
+  const { width, height, unit, rowHeight, footerHeight } = metrics;
+  const isLive = matchup.isLive ?? false;
+  const parts = getMatchupStatusParts(matchup, useSlideClock());
+  const hasFooter = footerHeight > 0 && parts.length > 0;
+  const hasSideStatus =
+    footerHeight === 0 && parts.length > 0 && width >= MIN_WIDTH_WITH_SIDE_STATUS;
+  const hasSeedColumn = matchup.sides.some((side) => side.seed !== undefined);
+
+  return (
+    <Panel
+      testID={`matchup-${matchup.id}`}
+      style={[styles.card, { width, height }, isLive && styles.liveCard]}
+    >
+      <Box>
+        {matchup.sides.map((side, index) => (
+          <MatchupSideRow
+            key={index}
+            side={side}
+            width={hasSideStatus ? width - SIDE_STATUS_WIDTH : width}
+            height={footerHeight > 0 ? (height - (hasFooter ? footerHeight : 0)) / 2 : rowHeight}
+            unit={unit}
+            hasSeedColumn={hasSeedColumn}
+          />
+        ))}
+        {hasFooter && <FooterStatus parts={parts} isLive={isLive} metrics={metrics} />}
+      </Box>
+      {hasSideStatus && <SideStatus parts={parts} isLive={isLive} />}
+      {(isLive || matchup.isTitleMatchup) && (
+        <Box
+          style={[
+            StyleSheet.absoluteFill,
+            styles.outline,
+            { borderColor: isLive ? SLIDE_COLORS.negative : SLIDE_COLORS.gold },
+          ]}
+        />
+      )}
+    </Panel>
+  );
+}
+
+function FooterStatus({
+  parts,
+  isLive,
+  metrics: { width, unit, footerHeight },
+}: StatusProps & { metrics: CardMetrics }): ReactElement {
+  const padding = unit * ROW_RATIOS.padding;
+  const dotSize = unit * 0.2;
+  const textWidth = width - 2 * padding - (isLive ? 2 * dotSize : 0) - 4;
+  return (
+    <Row style={[styles.footer, { height: footerHeight, paddingLeft: padding, gap: dotSize }]}>
+      {isLive && <SlideIcon name="ellipse" size={dotSize} color="negative" />}
+      <SlideText
+        size={unit * 0.42}
+        color={isLive ? 'negative' : 'textSecondary'}
+        fitWidth={textWidth}
+      >
+        {joinFittingParts(parts, textWidth)}
+      </SlideText>
+    </Row>
+  );
+}
+
+function SideStatus({ parts, isLive }: StatusProps): ReactElement {
+  return (
+    <Box style={styles.sideStatus}>
+      {parts.slice(0, 2).map((part) => (
+        <SlideText
+          key={part}
+          size={26}
+          color={isLive ? 'negative' : 'textSecondary'}
+          fitWidth={SIDE_STATUS_WIDTH - 16}
+        >
+          {part}
+        </SlideText>
+      ))}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: CORNER_RADIUS },
+  liveCard: { backgroundColor: SLIDE_COLORS.liveSurface },
+  outline: { borderWidth: 3, borderRadius: CORNER_RADIUS },
+  footer: { backgroundColor: '#0000002e' },
+  sideStatus: {
+    width: SIDE_STATUS_WIDTH,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: '#0000002e',
+  },
+});
