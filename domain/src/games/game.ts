@@ -26,11 +26,18 @@ export interface GameTeam extends Team {
   periodScores?: number[];
   shootoutScore?: number;
   aggregateScore?: number;
+  hits?: number;
+  errors?: number;
 }
+
+export type Side = 'home' | 'away';
 
 export type GameStatus = 'scheduled' | 'live' | 'final' | 'postponed';
 
-/** Refines `GameStatus`. `statusText` describes a `stopped` or `other` game. */
+/**
+ * Refines `GameStatus`: `startDelayed` a scheduled game, `canceled` a postponed one, and the rest a
+ * live one. `other` can refine any status. `statusText` describes a `stopped` or `other` game.
+ */
 export type GameStatusDetail =
   'startDelayed' | 'halftime' | 'endOfPeriod' | 'shootout' | 'stopped' | 'canceled' | 'other';
 
@@ -98,6 +105,10 @@ export interface Game {
   isPostseason?: boolean;
   /** "East 1st Round - Game 7". */
   roundLabel?: string;
+  /** The provider's remark outside the postseason, such as "SEC Championship". */
+  note?: string;
+  /** Week of a football regular season. */
+  week?: number;
   series?: Series;
   /** Leg of a two-legged soccer tie. */
   leg?: number;

@@ -28,6 +28,12 @@ export interface Poll {
   ranks: PollEntry[];
 }
 
+export type PollLeagueId = 'ncaaf' | 'ncaab';
+
+export function isPollLeagueId(league: string): league is PollLeagueId {
+  return league === 'ncaaf' || league === 'ncaab';
+}
+
 export function getScoreboardKey(league: TeamLeagueId): FeedKey<GameList> {
   return `scoreboard/${league}`;
 }
@@ -40,6 +46,6 @@ export function getTeamsKey(league: TeamLeagueId): FeedKey<TeamList> {
   return `teams/${league}`;
 }
 
-export function getRankingsKey(league: 'ncaaf' | 'ncaab'): FeedKey<Poll> {
+export function getRankingsKey(league: PollLeagueId): FeedKey<Poll> {
   return `rankings/${league}`;
 }
