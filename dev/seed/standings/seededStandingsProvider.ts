@@ -1,5 +1,8 @@
 import type { StandingsProvider } from '@rafters/functions/feeds/standings/standingsProvider';
 
 export function createSeededStandingsProvider(getNowMs: () => number): StandingsProvider {
-  return { getNowMs };
+  return {
+    getStandings: () =>
+      Promise.resolve({ season: new Date(getNowMs()).getUTCFullYear(), groups: [] }),
+  };
 }
