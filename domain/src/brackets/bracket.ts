@@ -1,4 +1,5 @@
 import type { Game, Team } from '../games/game';
+import type { CalendarDate } from '../time/zonedTime';
 
 export interface BracketSide {
   team?: Team;
@@ -23,6 +24,8 @@ export interface BracketMatchup {
   sides: [BracketSide, BracketSide];
   /** Supplies the status line: start time and channel, period and clock, or "Final". */
   game?: Game;
+  /** The day of play, for the status line of a matchup that has no `game` yet. */
+  date?: CalendarDate;
   /** Fixed text of the status line. With `game`, it follows the game's status where both fit. */
   footnote?: string;
   isLive?: boolean;
