@@ -2,12 +2,13 @@ import { groupBy } from '../collections/arrays';
 import { memoizeByIdentity } from '../collections/memoize';
 import { type GameLeagueId, LEAGUES } from '../leagues/leagues';
 import { getGamesPlayed, getWinMargin, getWinPercentage } from './records';
-import type {
-  GroupLabel,
-  Standings,
-  StandingsGroup,
-  StandingsRow,
-  TeamStanding,
+import {
+  ELIMINATED_MARK,
+  type GroupLabel,
+  type Standings,
+  type StandingsGroup,
+  type StandingsRow,
+  type TeamStanding,
 } from './standings';
 
 /** Returns a value of which more ranks higher. */
@@ -17,7 +18,13 @@ const getSeedScore: Criterion = ({ seed }) => -(seed ?? Number.MAX_SAFE_INTEGER)
 const getConferencePercentage: Criterion = ({ conferenceRecord }) =>
   getWinPercentage(conferenceRecord ?? { wins: 0, losses: 0 });
 
-const PERCENTAGE_CRITERIA: Criterion[] = [getWinPercentage, getWinMargin, getSeedScore];
+const PERCENTAGE_CRITERIA: Criterion[] = [
+  getWinPercentage,
+  getWinMargin,
+  // Of two teams with one record, the eliminated one lost the tiebreaker.
+  ({ clinch }) => (clinch?.mark === ELIMINATED_MARK ? 0 : 1),
+  getSeedScore,
+];
 const POINTS_CRITERIA: Criterion[] = [
   ({ points }) => points ?? 0,
   ({ goalDifference }) => goalDifference ?? 0,

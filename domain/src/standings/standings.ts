@@ -15,6 +15,9 @@ export interface Clinch {
   description?: string;
 }
 
+/** The only mark that means the same in every league. */
+export const ELIMINATED_MARK = 'e';
+
 /** A team's season so far. */
 export interface TeamStanding extends WinLossRecord {
   team: Team;

@@ -3,6 +3,16 @@ import type { ReactElement } from 'react';
 
 import { SlideFrame } from '@/components/display/SlideFrame';
 
+import { TablePageView } from './TablePageView';
+
 export function StandingsSlideView({ slide }: { slide: StandingsSlide }): ReactElement {
-  return <SlideFrame slide={slide} />;
+  return (
+    <SlideFrame slide={slide}>
+      <TablePageView
+        page={slide.tablePage}
+        followedTeamIds={slide.followedTeamIds}
+        apRanks={slide.apRanks}
+      />
+    </SlideFrame>
+  );
 }

@@ -1,0 +1,54 @@
+import type { TablePage } from '@rafters/domain/standings/paginateView';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Box, Row } from '../shared/Box';
+import { useSlideLayout } from '../shared/slideEnvironment';
+import { StandingsTable } from './StandingsTable';
+import { TableLegend } from './TableLegend';
+import { getTableMetrics } from './tableMetrics';
+
+const NO_AP_RANKS = {};
+
+interface TablePageViewProps {
+  page: TablePage;
+  followedTeamIds: readonly string[];
+  /** By team id. */
+  apRanks?: Record<string, number>;
+}
+
+/** Fills a slide's content area with one page from `paginateView`: its tables and their legend. */
+export function TablePageView({
+  page,
+  followedTeamIds,
+  apRanks = NO_AP_RANKS,
+}: TablePageViewProps): ReactElement {
+  const { gap } = useSlideLayout();
+  const metrics = useMemo(() => getTableMetrics(page, apRanks), [page, apRanks]);
+  return (
+    <Box style={styles.page}>
+      <Box style={{ gap }}>
+        {page.grid.map((tables, gridRowIndex) => (
+          <Row key={gridRowIndex} style={[styles.gridRow, { gap }]}>
+            {tables.map((table, index) => (
+              <StandingsTable
+                key={index}
+                table={table}
+                page={page}
+                metrics={metrics}
+                followedTeamIds={followedTeamIds}
+                apRanks={apRanks}
+              />
+            ))}
+          </Row>
+        ))}
+      </Box>
+      {page.legendLines.length > 0 && <TableLegend lines={page.legendLines} />}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center' },
+  gridRow: { justifyContent: 'center' },
+});
