@@ -3,20 +3,7 @@ import type { TeamStanding, WinLossRecord } from '@rafters/domain/standings/stan
 import { z } from 'zod';
 
 import { lenient } from '../../parseRecords';
-
-const teamSchema = z
-  .object({
-    id: z.string(),
-    displayName: z.string(),
-    shortDisplayName: z.string(),
-    abbreviation: z.string(),
-  })
-  .transform((t) => ({
-    id: t.id,
-    name: t.displayName,
-    shortName: t.shortDisplayName,
-    abbreviation: t.abbreviation,
-  }));
+import { teamSchema } from '../games/teamSchema';
 
 const statSchema = z.object({
   type: z.string(),
