@@ -20,6 +20,7 @@ function createNativeProject(platform) {
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/resetDeviceState.ts'],
     // The firebase package ships ES modules, which Jest loads only after Babel.
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
