@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { createLocalFeedCache } from '../src/feeds/localFeedCache';
 import { createHttpProviders } from '../src/providers/providers';
+import { parseTimeOption, runCommand } from './runCommand';
 
 async function printFeed(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -10,8 +11,7 @@ async function printFeed(): Promise<void> {
   });
   const [key] = positionals;
   if (!key) throw new Error('Usage: npm run -s feed -- KEY [--now ISO_TIME]');
-  const nowMs = values.now ? Date.parse(values.now) : Date.now();
-  if (Number.isNaN(nowMs)) throw new Error(`--now must be an ISO 8601 time, got "${values.now}"`);
+  const nowMs = values.now ? parseTimeOption('--now', values.now) : Date.now();
 
   const { data } = await createLocalFeedCache(
     createHttpProviders(process.env),
@@ -20,7 +20,4 @@ async function printFeed(): Promise<void> {
   console.log(JSON.stringify(data, null, 2));
 }
 
-printFeed().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(printFeed);

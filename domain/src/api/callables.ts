@@ -8,6 +8,9 @@ import { symbolSchema } from '../markets/symbol';
 import { displayReportSchema } from '../remote/remote';
 import { zipSchema } from '../weather/zip';
 
+/** `approvePairingCode` refuses with `limit-reached` past this many unrevoked devices. */
+export const MAX_DEVICE_COUNT = 20;
+
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const emptySchema = z.object({});
 

@@ -23,6 +23,13 @@ export interface FeedCacheOptions {
   getNowMs: () => number;
 }
 
+export interface FeedLookup {
+  /** No account has requested the key before. */
+  isMiss: boolean;
+  /** Refreshes the record first if it has expired. */
+  getRecord: () => Promise<FeedRecord>;
+}
+
 /** Returns the pending promise for `key`, or starts `run` and keeps its promise until it settles. */
 function sharePending<Value>(
   pending: Map<string, Promise<Value>>,
@@ -49,28 +56,21 @@ export class FeedCache {
     return definition !== undefined && !definition.isInternal;
   }
 
-  /** `authorizeMiss` runs for a key that has never been cached, and can refuse it by throwing. */
-  async getRecord(key: string, authorizeMiss?: () => Promise<void>): Promise<FeedRecord> {
+  /** Reads the store, and leaves it to the caller whether the provider may be asked. */
+  async lookUp(key: string): Promise<FeedLookup> {
     const definition = this.findDefinition(key);
     if (!definition) throw new FeedError('invalid-key', `No feed has the key "${key}"`);
 
     const stored = await sharePending(this.pendingReads, key, () => this.options.store.read(key));
-    if (stored.record && stored.record.refreshAt > this.options.getNowMs()) return stored.record;
-    if (!stored.record) await authorizeMiss?.();
-
-    const hasPendingRefresh = this.pendingRefreshes.has(key);
-    const refresh = sharePending(this.pendingRefreshes, key, () =>
-      this.refresh(key, definition, stored),
-    );
-    const { record } = stored;
-    if (!hasPendingRefresh || !record?.value) return refresh;
-    // A prompt refresh is worth waiting for; a provider that hangs holds up only the lease holder.
-    return Promise.race([refresh, sleep(LEASE_RETRY_MS).then(() => this.deferRefresh(record))]);
+    return {
+      isMiss: !stored.record,
+      getRecord: () => this.getCurrentRecord(key, definition, stored),
+    };
   }
 
   /** Returns the feed's last good value, and throws `FeedError` when it has none. */
   async readFeed<Data>(key: FeedKey<Data>): Promise<FeedSnapshot<Data>> {
-    const { value, error, refreshAt } = await this.getRecord(key);
+    const { value, error, refreshAt } = await (await this.lookUp(key)).getRecord();
     if (!value)
       throw new FeedError(
         error ?? 'unavailable',
@@ -88,18 +88,34 @@ export class FeedCache {
     return { ...record, refreshAt: this.options.getNowMs() + LEASE_RETRY_MS };
   }
 
+  private async getCurrentRecord(
+    key: string,
+    definition: FeedDefinition,
+    stored: StoredFeed,
+  ): Promise<FeedRecord> {
+    const { record } = stored;
+    if (record && record.refreshAt > this.options.getNowMs()) return record;
+
+    const hasPendingRefresh = this.pendingRefreshes.has(key);
+    const refresh = sharePending(this.pendingRefreshes, key, () =>
+      this.refresh(key, definition, stored),
+    );
+    if (!hasPendingRefresh || !record?.value) return refresh;
+    // A prompt refresh is worth waiting for; a provider that hangs holds up only the lease holder.
+    return Promise.race([refresh, sleep(LEASE_RETRY_MS).then(() => this.deferRefresh(record))]);
+  }
+
   private async refresh(
     key: string,
     definition: FeedDefinition,
     stored: StoredFeed,
   ): Promise<FeedRecord> {
-    const { getNowMs, store } = this.options;
+    const { getNowMs } = this.options;
     const previous = stored.record ?? EMPTY_FEED_RECORD;
     const nowMs = getNowMs();
-    const hasLease =
+    const lease =
       previous.leaseExpiresAt <= nowMs && (await stored.acquireLease(nowMs + LEASE_DURATION_MS));
-    if (!hasLease)
-      return previous.value ? this.deferRefresh(previous) : this.waitForFirstValue(key);
+    if (!lease) return previous.value ? this.deferRefresh(previous) : this.waitForFirstValue(key);
 
     let record: FeedRecord;
     try {
@@ -109,7 +125,7 @@ export class FeedCache {
       console.warn(`Refresh of feed "${key}" failed: ${String(error)}`);
       record = createFailedRecord(previous, getFeedErrorCode(error), getNowMs());
     }
-    await store.write(key, record);
+    await lease.release(record);
     return record;
   }
 

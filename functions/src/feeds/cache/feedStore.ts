@@ -29,14 +29,18 @@ export const EMPTY_FEED_RECORD: FeedRecord = {
   leaseExpiresAt: 0,
 };
 
+export interface FeedLease {
+  /** Stores `record`, unless the lease has expired and another caller has taken it over. */
+  release: (record: FeedRecord) => Promise<void>;
+}
+
 export interface StoredFeed {
   /** Undefined for a key that has never been requested. */
   record: FeedRecord | undefined;
-  /** Resolves to false when the record has changed since it was read. */
-  acquireLease: (leaseExpiresAt: number) => Promise<boolean>;
+  /** Resolves to null when the record has changed since it was read. */
+  acquireLease: (leaseExpiresAt: number) => Promise<FeedLease | null>;
 }
 
 export interface FeedStore {
   read: (key: string) => Promise<StoredFeed>;
-  write: (key: string, record: FeedRecord) => Promise<void>;
 }
