@@ -1,11 +1,15 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '@rafters/functions/scripts/runCommand';
+
 import { exportWebBuild } from '../scripts/webBuild';
 import { createContent } from '../seed/createContent';
 import { ALL_SCENARIOS } from './allScenarios';
+import { saveScreenScreenshots } from './saveScreenScreenshots';
 import { saveSlideScreenshots } from './saveSlideScreenshots';
 import type { Scenario } from './scenario';
+import { findScreenShots } from './screenShot';
 import { formatViewport, VIEWPORTS } from './viewports';
 
 const USAGE = `Usage: npm run screenshots -- DIRECTORY [options]
@@ -31,15 +35,16 @@ async function saveScreenshots(): Promise<void> {
   const viewports = VIEWPORTS.filter(
     (viewport) => values.size?.includes(formatViewport(viewport)) ?? true,
   );
+  const isSelected = ({ name }: { name: string }): boolean => new RegExp(values.only).test(name);
   const scenarios: Scenario[] = values.follow
     ? [{ name: 'rotation', now: values.now, content: createContent({ follows: values.follow }) }]
-    : ALL_SCENARIOS.filter((scenario) => new RegExp(values.only).test(scenario.name));
+    : ALL_SCENARIOS.filter(isSelected);
+
+  const shots = values.follow ? [] : (await findScreenShots()).filter(isSelected);
 
   if (!values['no-export']) exportWebBuild();
-  await saveSlideScreenshots(outputDirectory, scenarios, viewports);
+  if (scenarios.length > 0) await saveSlideScreenshots(outputDirectory, scenarios, viewports);
+  await saveScreenScreenshots(outputDirectory, shots, viewports);
 }
 
-saveScreenshots().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(saveScreenshots);
