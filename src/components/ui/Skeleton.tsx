@@ -8,12 +8,12 @@ import { useThemeColors } from '@/hooks/useTheme';
 
 import { ROW_GAP } from './Section';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 0.4 }, to: { opacity: 1 } },
   animationDuration: 700,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 interface SkeletonProps {
   count?: number;
