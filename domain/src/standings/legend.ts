@@ -48,12 +48,17 @@ export function getClinchItem({ clinch, advanced }: TeamStanding): LegendItem | 
   return { mark: clinch.mark, label, tone: /play-in berth/i.test(label) ? 'warning' : 'positive' };
 }
 
+function getLegendOrder({ mark }: LegendItem): number {
+  return mark === ELIMINATED_MARK ? 1 : 0;
+}
+
 /** Returns the marks and zones that `tables` use, wrapped into lines of at most `width`. */
 export function getLegendLines(tables: readonly Table[], width: number): LegendItem[][] {
   const { fontSize, itemGap, keyWidth } = LEGEND_METRICS;
   const items = tables
     .flatMap((table) => table.rows.flatMap((row) => [row.zone, row.clinch]))
-    .filter(isDefined);
+    .filter(isDefined)
+    .sort((first, second) => getLegendOrder(first) - getLegendOrder(second));
 
   const lines: LegendItem[][] = [];
   let remainingWidth = 0;

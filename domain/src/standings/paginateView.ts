@@ -17,10 +17,10 @@ export const TABLE_HEIGHTS: Record<LayoutShape, TableHeights> = {
   compact: { header: 46, divider: 32, minRow: 50 },
   tall: { header: 52, divider: 36, minRow: 50 },
 };
-const MAX_ROW_HEIGHT = 190;
+const MAX_ROW_HEIGHT = 272;
 const MIN_TABLE_WIDTH = 560;
 /** A landscape screen shows a longer table as two halves, side by side. */
-const MAX_UNSPLIT_ROW_COUNT = 7;
+const MAX_UNSPLIT_ROW_COUNT = 9;
 const MAX_LANDSCAPE_GRID_ROW_COUNT = 2;
 export const LEGEND_MARGIN = 10;
 

@@ -71,7 +71,7 @@ export const STANDINGS_FORMATS: Record<GameLeagueId, StandingsFormat> = {
       primaryIds: ['wins', 'losses', 'ties'],
     },
     customaryGrouping: 'division',
-    cutLines: [{ lastSeed: 4, label: 'Division leaders', tone: 'blue' }, createPlayoffLine(7)],
+    cutLines: [{ lastSeed: 4, label: 'Wild cards', tone: 'blue' }, createPlayoffLine(7)],
   },
   mlb: {
     columns: {
@@ -80,7 +80,7 @@ export const STANDINGS_FORMATS: Record<GameLeagueId, StandingsFormat> = {
     },
     customaryGrouping: 'division',
     conferenceTerm: 'League',
-    cutLines: [{ lastSeed: 3, label: 'Division leaders', tone: 'blue' }, createPlayoffLine(6)],
+    cutLines: [{ lastSeed: 3, label: 'Wild cards', tone: 'blue' }, createPlayoffLine(6)],
     wildCard: {
       divisionBerthCount: 1,
       wildCardCount: 3,

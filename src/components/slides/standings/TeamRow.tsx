@@ -28,10 +28,10 @@ export function TeamRow({ row, height, metrics, isFollowed, apRank }: TeamRowPro
   const tint = isFollowed ? getTeamTint(team) : undefined;
   return (
     <Row
-      style={[styles.row, { height, paddingHorizontal: padding }]}
+      style={[styles.row, isFollowed && styles.followedRow, { height, paddingHorizontal: padding }]}
       testID={isFollowed ? 'followed-row' : 'team-row'}
     >
-      {tint && <Gradient colors={[tint, addAlpha(tint, 0.2)]} direction="right" />}
+      {tint && <Gradient colors={[addAlpha(tint, 0.9), addAlpha(tint, 0.15)]} direction="right" />}
       {zone && <Box style={[styles.zone, { backgroundColor: SLIDE_COLORS[zone.tone] }]} />}
       {rankWidth > 0 && (
         <SlideText
@@ -96,6 +96,8 @@ function CellContent({ cell, fontSize, isPrimary }: CellContentProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: SLIDE_COLORS.separator },
+  // Keeps the row distinct when the team's colour is close to the panel's.
+  followedRow: { backgroundColor: SLIDE_COLORS.surfaceRaised },
   zone: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 7 },
   name: { flexShrink: 1 },
   cell: { justifyContent: 'flex-end' },

@@ -8,14 +8,16 @@ import { measureText } from '@rafters/domain/text/measureText';
 const BADGE_RATIO = 1.55;
 const RANK_RATIO = 1.15;
 const GAP_RATIO = 0.4;
-const MIN_COLUMN_GAP_RATIO = 0.5;
+const MIN_CELL_RATIO = 0.75;
+const MIN_COLUMN_GAP_RATIO = 0.55;
 const MAX_COLUMN_GAP_RATIO = 1.6;
 export const ARROW_RATIO = 0.75;
 /** A long name may shrink this far before the whole table does. */
-const MIN_NAME_RATIO = 0.85;
+const MIN_NAME_RATIO = 0.95;
 
 const ROW_FONT_RATIO = 0.54;
-const MAX_FONT_SIZE = 68;
+const MAX_FONT_SIZE = 80;
+const MAX_SMALL_FONT_SIZE = 34;
 /** Optional columns are left out before the font gets smaller than this. */
 const COMFORTABLE_FONT_SIZE = 28;
 const MIN_WIDTH_WITH_RANK = 600;
@@ -74,13 +76,13 @@ export function getTableMetrics(page: TablePage, apRanks: Record<string, number>
     fontSize: number,
     columns: typeof allColumns,
   ): { metrics: TableMetrics; spareWidth: number } => {
-    const smallFontSize = Math.max(MIN_FONT_SIZE, fontSize * 0.62);
+    const smallFontSize = Math.min(MAX_SMALL_FONT_SIZE, Math.max(MIN_FONT_SIZE, fontSize * 0.62));
     const gap = fontSize * GAP_RATIO;
     const padding = fontSize * 0.6;
     const rankWidth = tableWidth < MIN_WIDTH_WITH_RANK ? 0 : fontSize * RANK_RATIO + gap;
     const badgeSize = Math.min(fontSize * BADGE_RATIO, rowHeight - 10);
     const getTextWidth = ({ labelWidth, cellWidth }: (typeof columns)[number]): number =>
-      Math.ceil(Math.max(labelWidth * smallFontSize, cellWidth * fontSize));
+      Math.ceil(Math.max(labelWidth * smallFontSize, Math.max(cellWidth, MIN_CELL_RATIO) * fontSize));
     const nameFontSize = Math.max(MIN_FONT_SIZE, fontSize * MIN_NAME_RATIO);
     const minNameWidth = Math.max(
       ...names.map(
