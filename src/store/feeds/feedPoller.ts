@@ -35,7 +35,7 @@ interface Subscription {
   dueAt: number;
   savedAt: number;
   isInFlight: boolean;
-  /** False for data from the device cache, which is replaced whole rather than patched. */
+  /** False after a start or a failed request: the data is then replaced whole rather than patched. */
   isVerified: boolean;
 }
 
@@ -164,7 +164,8 @@ export class FeedPoller {
 
   private handleResponse({ serverTime, feeds }: GetFeedsResponse): void {
     synchronizeClock(serverTime);
-    useFeedStore.setState((state) => applyFeedReplies(state, feeds));
+    const isVerified = (key: string): boolean => this.subscriptions.get(key)?.isVerified ?? false;
+    useFeedStore.setState((state) => applyFeedReplies(state, feeds, isVerified));
     setBackendReachable(true);
     this.failureCount = 0;
 

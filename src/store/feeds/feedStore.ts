@@ -1,18 +1,17 @@
 import type { FeedErrorCode, FeedMetadata } from '@rafters/domain/feeds/feedApi';
-import type { FeedDataByKey } from '@rafters/domain/feeds/feedKey';
+import type { FeedVersions } from '@rafters/domain/gameDay/streamDelay';
 import { create } from 'zustand';
 
 export type FeedProblem = FeedErrorCode | 'unreachable';
 
-export interface FeedState {
-  /** Keeps its identity until some feed's content changes, so that a poll alone renders nothing. */
-  data: FeedDataByKey;
+/** `data` keeps its identity until some feed's content changes, so a poll alone renders nothing. */
+export interface FeedState extends FeedVersions {
   metadata: Readonly<Record<string, FeedMetadata>>;
   /** The outcome of each key's last request, where it failed. */
   problems: Readonly<Record<string, FeedProblem>>;
 }
 
-export const EMPTY_FEED_STATE: FeedState = { data: {}, metadata: {}, problems: {} };
+export const EMPTY_FEED_STATE: FeedState = { data: {}, arrivals: {}, metadata: {}, problems: {} };
 
 export const useFeedStore = create<FeedState>(() => EMPTY_FEED_STATE);
 
@@ -24,17 +23,15 @@ function omitKeys<Value>(
   return Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
 }
 
-/** `data` is undefined when the content is unchanged. */
-export function setFeed(
-  state: FeedState,
-  key: string,
-  metadata: FeedMetadata,
-  data: unknown,
-): FeedState {
+export function setMetadata(state: FeedState, key: string, metadata: FeedMetadata): FeedState {
+  return { ...state, metadata: { ...state.metadata, [key]: metadata }, problems: omitKeys(state.problems, [key]) };
+}
+
+export function setFeed(state: FeedState, key: string, metadata: FeedMetadata, data: unknown, isContinuous = false): FeedState {
   return {
-    data: data === undefined ? state.data : { ...state.data, [key]: data },
-    metadata: { ...state.metadata, [key]: metadata },
-    problems: omitKeys(state.problems, [key]),
+    ...setMetadata(state, key, metadata),
+    data: { ...state.data, [key]: data },
+    arrivals: { ...state.arrivals, [key]: { fetchedAt: metadata.fetchedAt, isContinuous } },
   };
 }
 
@@ -51,6 +48,7 @@ export function clearProblems(state: FeedState, keys: readonly string[]): FeedSt
 export function removeFeeds(state: FeedState, keys: readonly string[]): FeedState {
   return {
     data: omitKeys(state.data, keys),
+    arrivals: omitKeys(state.arrivals, keys),
     metadata: omitKeys(state.metadata, keys),
     problems: omitKeys(state.problems, keys),
   };
