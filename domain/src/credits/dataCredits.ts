@@ -21,6 +21,11 @@ export const DATA_CREDITS: readonly DataCredit[] = [
     url: 'https://www.geonames.org',
   },
   {
+    name: 'zipcodes',
+    text: 'ZIP codes of the US territories, compiled by Dav Glass from federalgovernmentzipcodes.us.',
+    url: 'https://github.com/davglass/zipcodes',
+  },
+  {
     name: 'Yahoo Finance',
     text: 'Stock and index quotes. Prices can lag the market and are not investment advice.',
     url: 'https://finance.yahoo.com',

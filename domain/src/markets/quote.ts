@@ -13,6 +13,13 @@ export interface PriceRange {
   high: number;
 }
 
+/** The latest trade, where it was outside regular hours. */
+export interface ExtendedTrade {
+  session: 'pre' | 'after';
+  price: number;
+  asOf: string;
+}
+
 export interface Quote {
   symbol: string;
   name: string;
@@ -34,6 +41,7 @@ export interface Quote {
   closesAt: string;
   /** False for a listing abroad, whose hours are not those of the US market. */
   isUsListing: boolean;
+  extended?: ExtendedTrade;
   dayRange?: PriceRange;
   yearRange?: PriceRange;
   volume?: number;
@@ -48,4 +56,8 @@ export const MARKET_INDEXES = [
 
 export function getQuoteKey(symbol: string): FeedKey<Quote> {
   return `quote/${symbol}`;
+}
+
+export function getChangePct(price: number, basePrice: number): number {
+  return ((price - basePrice) / basePrice) * 100;
 }

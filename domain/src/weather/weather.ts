@@ -1,9 +1,18 @@
 import type { FeedKey } from '../feeds/feedKey';
+import { HOUR_MS } from '../time/durations';
 import type { CalendarDate } from '../time/zonedTime';
+
+/** Stations report hourly, and a report can take another hour to be published. */
+export const MAX_OBSERVATION_AGE_MS = 2.5 * HOUR_MS;
 
 export interface Coordinates {
   latitude: number;
   longitude: number;
+}
+
+export interface ZipLocation extends Coordinates {
+  /** Such as "Boston, MA". */
+  place: string;
 }
 
 export interface CurrentConditions {
@@ -15,6 +24,14 @@ export interface CurrentConditions {
   /** The compass point that the wind blows from, such as "NW". */
   windDirection?: string;
   humidityPct?: number;
+  /** Absent when no station reports and the values come from the hourly forecast. */
+  observedAt?: string;
+}
+
+export interface ForecastHour {
+  startsAt: string;
+  tempF: number;
+  condition: string;
 }
 
 export interface ForecastDay {
@@ -33,16 +50,15 @@ export interface WeatherAlert {
   event: string;
   /** True for a threat to life or property, and false for an advisory or a statement. */
   isSevere: boolean;
-  /** Set when the hazard has not begun at the time of the load. */
   startsAt?: string;
   endsAt?: string;
 }
 
-export interface Weather extends CurrentConditions, Coordinates {
+export interface Weather extends ZipLocation, CurrentConditions {
   zip: string;
-  /** Such as "Boston, MA". */
-  place: string;
   timeZone: string;
+  /** From the current hour on. Empty when the provider has no hourly forecast. */
+  hourly: ForecastHour[];
   forecast: ForecastDay[];
   /** Severe alerts come first. */
   alerts: WeatherAlert[];
@@ -50,4 +66,8 @@ export interface Weather extends CurrentConditions, Coordinates {
 
 export function getWeatherKey(zip: string): FeedKey<Weather> {
   return `weather/${zip}`;
+}
+
+export function isAlertActive({ endsAt }: WeatherAlert, nowMs: number): boolean {
+  return endsAt === undefined || Date.parse(endsAt) > nowMs;
 }

@@ -1,1 +1,6 @@
-export type LotteryProvider = object;
+import type { LotteryDraw, LotteryGameId } from '@rafters/domain/lottery/lottery';
+
+export interface LotteryProvider {
+  /** Returns up to `drawCount` published draws, latest first. */
+  getLatestDraws: (gameId: LotteryGameId, drawCount: number) => Promise<LotteryDraw[]>;
+}
