@@ -1,0 +1,54 @@
+import { formatPrice, formatVolume } from '@rafters/domain/markets/formatQuote';
+import type { PriceRange, Quote } from '@rafters/domain/markets/quote';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SLIDE_COLORS } from '@/constants/colors';
+
+import { Box, Row } from '../shared/Box';
+import { SlideText } from '../shared/SlideText';
+
+export const STAT_ROW_HEIGHT = 56;
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+/** Returns the figures that the provider has for `quote`, most useful first. */
+export function getStats({ price, previousClose, dayRange, yearRange, volume }: Quote): Stat[] {
+  const formatRange = ({ low, high }: PriceRange): string =>
+    `${formatPrice(low, price)} – ${formatPrice(high, price)}`;
+  return [
+    { label: 'Previous close', value: formatPrice(previousClose, price) },
+    ...(dayRange ? [{ label: 'Day range', value: formatRange(dayRange) }] : []),
+    ...(yearRange ? [{ label: '52 weeks', value: formatRange(yearRange) }] : []),
+    ...(volume ? [{ label: 'Volume', value: formatVolume(volume) }] : []),
+  ];
+}
+
+export function QuoteStats({ stats }: { stats: Stat[] }): ReactElement {
+  return (
+    <Box>
+      {stats.map(({ label, value }) => (
+        <Row key={label} style={styles.row}>
+          <SlideText size={28} font="light" color="textSecondary">
+            {label}
+          </SlideText>
+          <SlideText size={36} font="numeral">
+            {value}
+          </SlideText>
+        </Row>
+      ))}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    height: STAT_ROW_HEIGHT,
+    justifyContent: 'space-between',
+    borderTopWidth: 2,
+    borderTopColor: SLIDE_COLORS.separator,
+  },
+});

@@ -1,0 +1,67 @@
+import { joinDetails } from '@rafters/domain/text/formatText';
+import type { Clock } from '@rafters/domain/time/formatTime';
+import { formatAlertPeriod } from '@rafters/domain/weather/formatWeather';
+import type { WeatherAlert } from '@rafters/domain/weather/weather';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SLIDE_COLORS } from '@/constants/colors';
+import { getTextColorOn } from '@/utils/color';
+
+import { Box, Row } from '../shared/Box';
+import { useSlideLayout } from '../shared/slideEnvironment';
+import { SlideIcon } from '../shared/SlideIcon';
+import { SlideText } from '../shared/SlideText';
+
+export const ALERT_BANNER_HEIGHT = 100;
+const MAX_BANNER_COUNTS = { wide: 3, compact: 3, tall: 1 };
+/** The icon, its gap and the padding. */
+const TEXT_INSET = 124;
+
+/** Shows the most severe of `alerts` side by side, and counts the rest. */
+export function AlertBanner({
+  alerts,
+  clock,
+}: {
+  alerts: WeatherAlert[];
+  clock: Clock;
+}): ReactElement {
+  const { shape, contentWidth, gap } = useSlideLayout();
+  const visibleAlerts = alerts.slice(0, MAX_BANNER_COUNTS[shape]);
+  const hiddenCount = alerts.length - visibleAlerts.length;
+  const textWidth = (contentWidth + gap) / visibleAlerts.length - gap - TEXT_INSET;
+
+  return (
+    <Row style={{ gap }}>
+      {visibleAlerts.map((alert, index) => {
+        const fill = alert.isSevere ? SLIDE_COLORS.negativeFill : SLIDE_COLORS.warning;
+        const textProps = { customColor: getTextColorOn(fill), fitWidth: textWidth };
+        const hasMore = hiddenCount > 0 && index === visibleAlerts.length - 1;
+        return (
+          <Row key={index} style={[styles.banner, { backgroundColor: fill }]}>
+            <SlideIcon name="warning" size={56} customColor={textProps.customColor} />
+            <Box style={styles.text}>
+              <SlideText size={36} font="semibold" isUppercase {...textProps}>
+                {alert.event}
+              </SlideText>
+              <SlideText size={26} {...textProps}>
+                {joinDetails(formatAlertPeriod(alert, clock), hasMore && `${hiddenCount} more`)}
+              </SlideText>
+            </Box>
+          </Row>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flex: 1,
+    height: ALERT_BANNER_HEIGHT,
+    borderRadius: 16,
+    paddingHorizontal: 22,
+    gap: 20,
+  },
+  text: { flex: 1 },
+});
