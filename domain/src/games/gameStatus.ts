@@ -1,6 +1,6 @@
 import { type GameLeagueId, LEAGUES } from '../leagues/leagues';
 import { formatOrdinal, joinDetails } from '../text/formatText';
-import { type Clock, formatDay, formatDayAndTime } from '../time/formatTime';
+import { type Clock, formatDay, formatDayAndTime, formatTime } from '../time/formatTime';
 import { type CalendarDate, EASTERN_TIME_ZONE, getCalendarDate } from '../time/zonedTime';
 import type { BaseballSituation, Game, Side } from './game';
 
@@ -64,25 +64,41 @@ export function hasShootout(game: Game): boolean {
   return game.statusDetail === 'shootout' || /\/SO$|Pens$/.test(game.statusText ?? '');
 }
 
-function formatLiveStatus(game: Game): string {
-  const { sport } = LEAGUES[game.league];
+/** A status in two sizes: a large `headline`, such as the clock, under a small `caption`. */
+export interface StatusHeading {
+  caption?: string;
+  headline: string;
+}
+
+function getLiveHeading(game: Game): StatusHeading {
+  const { sport, periodCount } = LEAGUES[game.league];
   const { period, clock, statusDetail, baseball } = game;
   const providerText = game.statusText ?? 'Live';
-  if (statusDetail === 'halftime') return 'Halftime';
-  if (statusDetail === 'shootout') return sport === 'soccer' ? 'Penalties' : 'Shootout';
+  if (statusDetail === 'halftime') return { headline: 'Halftime' };
+  if (statusDetail === 'shootout')
+    return { headline: sport === 'soccer' ? 'Penalties' : 'Shootout' };
   // "Delayed" alone is the badge for stale data.
-  if (statusDetail === 'stopped') return providerText.replace(/^Delayed/, 'Play stopped');
-  if (statusDetail === 'other' || !period) return providerText;
+  if (statusDetail === 'stopped')
+    return { headline: providerText.replace(/^Delayed/, 'Play stopped') };
+  if (statusDetail === 'other' || !period) return { headline: providerText };
 
   const periodText = formatPeriod(game.league, period);
   if (sport === 'baseball') {
-    return baseball ? `${HALF_INNING_LABELS[baseball.half]} ${periodText}` : providerText;
+    return {
+      headline: baseball ? `${HALF_INNING_LABELS[baseball.half]} ${periodText}` : providerText,
+    };
   }
-  if (statusDetail === 'endOfPeriod') return `End of ${periodText}`;
-  if (sport === 'soccer' && clock) return joinDetails(periodText === 'ET' && periodText, clock);
+  if (statusDetail === 'endOfPeriod') return { headline: `End of ${periodText}` };
   // College football's overtime has no clock.
-  const isUntimed = game.league === 'ncaaf' && period > LEAGUES.ncaaf.periodCount;
-  return joinDetails(periodText, !isUntimed && clock);
+  const isUntimed = game.league === 'ncaaf' && period > periodCount;
+  return clock && !isUntimed ? { caption: periodText, headline: clock } : { headline: periodText };
+}
+
+function formatLiveStatus(game: Game): string {
+  const { caption, headline } = getLiveHeading(game);
+  // A soccer minute implies its half.
+  const isCaptionImplied = LEAGUES[game.league].sport === 'soccer' && caption !== 'ET';
+  return joinDetails(!isCaptionImplied && caption, headline);
 }
 
 function formatFinalStatus(game: Game): string {
@@ -111,4 +127,15 @@ export function formatGameStatus(game: Game, clock: Clock): string {
       if (game.statusDetail === 'other' && game.statusText) return game.statusText;
       return game.statusDetail === 'canceled' ? 'Canceled' : 'Postponed';
   }
+}
+
+/** Returns the status for a full-screen game: "4th" over "3:44", "Sat" over "7:05 PM". */
+export function getStatusHeading(game: Game, clock: Clock): StatusHeading {
+  if (game.status === 'live') return getLiveHeading(game);
+  const day = formatDay(getGameDate(game, clock.timeZone), clock);
+  if (game.status === 'scheduled' && game.statusDetail !== 'startDelayed') {
+    const headline = game.isTimeTbd ? 'TBD' : formatTime(Date.parse(game.startUtc), clock);
+    return { caption: day, headline };
+  }
+  return { caption: day === 'Today' ? undefined : day, headline: formatGameStatus(game, clock) };
 }
