@@ -1,0 +1,57 @@
+/** Roughly from the fastest car to the slowest. The last word of each name is the family name. */
+export const DRIVERS: [name: string, country: string][] = [
+  ['Max Verstappen', 'Netherlands'],
+  ['Kimi Antonelli', 'Italy'],
+  ['George Russell', 'Britain'],
+  ['Lando Norris', 'Britain'],
+  ['Oscar Piastri', 'Australia'],
+  ['Charles Leclerc', 'Monaco'],
+  ['Lewis Hamilton', 'Britain'],
+  ['Isack Hadjar', 'France'],
+  ['Pierre Gasly', 'France'],
+  ['Liam Lawson', 'New Zealand'],
+  ['Oliver Bearman', 'Britain'],
+  ['Nico Hülkenberg', 'Germany'],
+  ['Gabriel Bortoleto', 'Brazil'],
+  ['Franco Colapinto', 'Argentina'],
+  ['Carlos Sainz', 'Spain'],
+  ['Alexander Albon', 'Thailand'],
+  ['Arvid Lindblad', 'Britain'],
+  ['Esteban Ocon', 'France'],
+  ['Fernando Alonso', 'Spain'],
+  ['Lance Stroll', 'Canada'],
+  ['Sergio Pérez', 'Mexico'],
+  ['Valtteri Bottas', 'Finland'],
+];
+
+export type GrandPrix = [
+  name: string,
+  circuit: string,
+  location: string,
+  raceHourUtc: number,
+  lapCount: number,
+];
+
+/** One every two weeks from the first Sunday of March. */
+export const GRANDS_PRIX: GrandPrix[] = [
+  ['Australian', 'Albert Park Circuit', 'Melbourne, Australia', 4, 58],
+  ['Chinese', 'Shanghai International Circuit', 'Shanghai, China', 7, 56],
+  ['Japanese', 'Suzuka Circuit', 'Suzuka, Japan', 5, 53],
+  ['Saudi Arabian', 'Jeddah Corniche Circuit', 'Jeddah, Saudi Arabia', 17, 50],
+  ['Miami', 'Miami International Autodrome', 'Miami, USA', 20, 57],
+  ['Canadian', 'Circuit Gilles-Villeneuve', 'Montreal, Canada', 18, 70],
+  ['Monaco', 'Circuit de Monaco', 'Monte Carlo, Monaco', 13, 78],
+  ['Barcelona-Catalunya', 'Circuit de Barcelona-Catalunya', 'Barcelona, Spain', 13, 66],
+  ['Austrian', 'Red Bull Ring', 'Spielberg, Austria', 13, 71],
+  ['British', 'Silverstone Circuit', 'Silverstone, Britain', 14, 52],
+  ['Belgian', 'Circuit de Spa-Francorchamps', 'Stavelot, Belgium', 13, 44],
+  ['Hungarian', 'Hungaroring', 'Budapest, Hungary', 13, 70],
+  ['Italian', 'Autodromo Nazionale Monza', 'Monza, Italy', 13, 53],
+  ['Azerbaijan', 'Baku City Circuit', 'Baku, Azerbaijan', 11, 51],
+  ['Singapore', 'Marina Bay Street Circuit', 'Singapore', 12, 62],
+  ['United States', 'Circuit of the Americas', 'Austin, USA', 19, 56],
+  ['Mexico City', 'Autódromo Hermanos Rodríguez', 'Mexico City, Mexico', 20, 71],
+  ['São Paulo', 'Autódromo José Carlos Pace', 'São Paulo, Brazil', 17, 71],
+  ['Qatar', 'Lusail International Circuit', 'Lusail, Qatar', 16, 57],
+  ['Abu Dhabi', 'Yas Marina Circuit', 'Abu Dhabi, United Arab Emirates', 13, 58],
+];
