@@ -1,0 +1,98 @@
+import type { Game } from '../games/game';
+import { joinDetails } from '../text/formatText';
+import type { CalendarDate } from '../time/zonedTime';
+import { describeContenders, getScore } from './matchups';
+import type { TournamentPick } from './picks';
+import { ROUNDS } from './rounds';
+import type { TournamentTeam } from './tournament';
+import type { TournamentIndex } from './tournamentIndex';
+
+/** In display order. */
+export const PICK_STATES = ['champion', 'playing', 'alive', 'out', 'notInField'] as const;
+export type PickState = (typeof PICK_STATES)[number];
+
+/** One round that a team has reached. */
+export interface PathStep {
+  round: number;
+  outcome: 'won' | 'lost' | 'live' | 'upcoming';
+  opponent?: TournamentTeam;
+  /** "Duke or TCU", while there is no `opponent`. */
+  contenders?: string;
+  score?: number;
+  opponentScore?: number;
+  game?: Game;
+  date?: CalendarDate;
+}
+
+export interface PickSummary {
+  teamId: string;
+  name: string;
+  state: PickState;
+  /** Absent when the pick is not in the field. */
+  team?: TournamentTeam;
+  /** The last step is the live game, the next game or the one that ended the team's run. */
+  path: PathStep[];
+}
+
+const STATES_BY_LAST_OUTCOME: Record<PathStep['outcome'], PickState> = {
+  won: 'champion',
+  lost: 'out',
+  live: 'playing',
+  upcoming: 'alive',
+};
+
+export function buildPathSteps(teamId: string, index: TournamentIndex): PathStep[] {
+  const steps = index.getPath(teamId).map((slot): PathStep => {
+    const opponentIndex = 1 - slot.teamIds.indexOf(teamId);
+    const opponent = index.getTeam(slot.teamIds[opponentIndex]);
+    const result = slot.winnerId === teamId ? 'won' : 'lost';
+    const progress = slot.game?.status === 'live' ? 'live' : 'upcoming';
+    return {
+      round: slot.round,
+      outcome: slot.winnerId === undefined ? progress : result,
+      opponent,
+      contenders: describeContenders(index.getFeeder(slot, opponentIndex), index),
+      score: getScore(slot, teamId),
+      opponentScore: getScore(slot, opponent?.id),
+      game: slot.game,
+      date: slot.date,
+    };
+  });
+  // A regional winner has no semifinal slot until the pairing is known.
+  const lastStep = steps.at(-1);
+  return lastStep?.outcome === 'won' && lastStep.round < ROUNDS.championship
+    ? [...steps, { round: lastStep.round + 1, outcome: 'upcoming' }]
+    : steps;
+}
+
+export function summarizePick(
+  { teamId, label }: TournamentPick,
+  index: TournamentIndex,
+): PickSummary {
+  const team = index.getTeam(teamId);
+  const path = buildPathSteps(teamId, index);
+  const lastStep = path.at(-1);
+  const state = lastStep ? STATES_BY_LAST_OUTCOME[lastStep.outcome] : 'notInField';
+  return { teamId, name: team?.shortName ?? label, state, team, path };
+}
+
+/** Returns "81–58", with the team's own score first. */
+export function formatResult({
+  score,
+  opponentScore,
+}: Pick<PathStep, 'score' | 'opponentScore'>): string | undefined {
+  return score === undefined || opponentScore === undefined
+    ? undefined
+    : `${score}–${opponentScore}`;
+}
+
+/** Returns "No. 1 seed · East". */
+export function formatSeedAndRegion({ seed, region }: TournamentTeam): string {
+  return joinDetails(seed !== undefined && `No. ${seed} seed`, region);
+}
+
+/** Returns "(9) TCU", "Duke or TCU" or "To be decided". */
+export function formatOpponent({ opponent, contenders }: PathStep): string {
+  if (!opponent) return contenders ?? 'To be decided';
+  return opponent.seed ? `(${opponent.seed}) ${opponent.shortName}` : opponent.shortName;
+}

@@ -1,0 +1,82 @@
+import { getMatchupStatusParts, joinFittingParts } from '@rafters/domain/brackets/matchupStatus';
+import type { Size } from '@rafters/domain/slides/layout';
+import { joinDetails } from '@rafters/domain/text/formatText';
+import {
+  formatOpponent,
+  formatResult,
+  type PathStep,
+  type PickState,
+} from '@rafters/domain/tournament/pickSummary';
+import { getRoundLabel } from '@rafters/domain/tournament/rounds';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SLIDE_COLORS, type SlideColor } from '@/constants/colors';
+
+import { Box, Row } from '../shared/Box';
+import { PulseOnChange } from '../shared/PulseOnChange';
+import { useSlideClock } from '../shared/slideEnvironment';
+import { SlideText } from '../shared/SlideText';
+
+const STATE_STYLES: Record<PickState, { label: string; color: SlideColor; verb: string }> = {
+  champion: { label: 'Champion', color: 'gold', verb: 'Beat' },
+  playing: { label: 'Playing now', color: 'negative', verb: 'vs.' },
+  alive: { label: 'Alive', color: 'positive', verb: 'vs.' },
+  out: { label: 'Out', color: 'textSecondary', verb: 'Lost to' },
+  notInField: { label: 'Not in the field', color: 'textSecondary', verb: '' },
+};
+
+interface PickGameProps {
+  state: PickState;
+  /** The last step of the pick's path. */
+  step: PathStep;
+  size: Size;
+}
+
+/** A pick's state with its live game, its next game or the one that ended its run. */
+export function PickGame({ state, step, size }: PickGameProps): ReactElement {
+  const { label, color, verb } = STATE_STYLES[state];
+  const statusParts = getMatchupStatusParts(step, useSlideClock());
+  const unit = Math.min(size.height, size.width * 0.33);
+  const padding = unit * 0.15;
+  const textWidth = size.width - 2 * padding - 4;
+  const result = formatResult(step);
+  const resultWidth = result === undefined ? 0 : unit * 0.95;
+  const isOpponentOpen = !step.opponent && step.contenders === undefined;
+
+  return (
+    <Box
+      style={[
+        styles.game,
+        size,
+        { paddingHorizontal: padding },
+        state === 'playing' && styles.live,
+      ]}
+    >
+      <SlideText size={unit * 0.16} font="medium" color={color} isUppercase fitWidth={textWidth}>
+        {joinDetails(label, state !== 'champion' && getRoundLabel(step.round))}
+      </SlideText>
+      <Row style={styles.matchup}>
+        <SlideText size={unit * 0.25} fitWidth={textWidth - resultWidth}>
+          {isOpponentOpen ? 'Opponent to be decided' : `${verb} ${formatOpponent(step)}`}
+        </SlideText>
+        {result !== undefined && (
+          <PulseOnChange value={result}>
+            <SlideText size={unit * 0.34} font="numeralBold" fitWidth={resultWidth - 8}>
+              {result}
+            </SlideText>
+          </PulseOnChange>
+        )}
+      </Row>
+      <SlideText size={unit * 0.16} color={state === 'playing' ? 'negative' : 'textSecondary'}>
+        {joinFittingParts(statusParts, textWidth)}
+      </SlideText>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  game: { justifyContent: 'center' },
+  live: { backgroundColor: SLIDE_COLORS.liveSurface },
+  matchup: { justifyContent: 'space-between' },
+});
