@@ -1,1 +1,1 @@
-export { Stack as default } from 'expo-router';
+export { AppShell as default } from '@/components/session/AppShell';
