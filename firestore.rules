@@ -45,8 +45,9 @@ service cloud.firestore {
       return isOwner(uid) || (isActiveDisplay(uid) && isEntitled(uid));
     }
 
+    // A pattern counts code points, as the app's schemas do; size() would count an emoji as two.
     function isText(value, maxLength) {
-      return value is string && value.size() >= 1 && value.size() <= maxLength;
+      return value is string && value.matches('(?s).{1,' + string(maxLength) + '}');
     }
 
     function isIntInRange(value, min, max) {
