@@ -1,5 +1,6 @@
 import { joinDetails } from '../text/formatText';
 import { DAY_MS } from '../time/durations';
+import { EASTERN_TIME_ZONE, formatCalendarDate, getCalendarDate } from '../time/zonedTime';
 import type { Golfer, GolfEventSummary, GolfMatch } from './golf';
 
 /** Counted from the start of the last day, so a Sunday result stays through Tuesday. */
@@ -20,6 +21,17 @@ export function getEventSummary(event: GolfEventSummary): GolfEventSummary {
 /** Returns the event's name without its presenting sponsor. */
 export function formatEventName({ name }: GolfEventSummary): string {
   return name.replace(SPONSOR_SUFFIX_PATTERN, '').replace(/^the /, 'The ');
+}
+
+/** Returns "Jun 4 – 7" or "Jan 29 – Feb 1". They are the event's own dates in every time zone. */
+export function formatEventDates({ startUtc, endUtc }: GolfEventSummary): string {
+  if (!startUtc) return '';
+  const startDate = getCalendarDate(Date.parse(startUtc), EASTERN_TIME_ZONE);
+  const start = formatCalendarDate(startDate, 'MMM D');
+  if (!endUtc) return start;
+  const endDate = getCalendarDate(Date.parse(endUtc), EASTERN_TIME_ZONE);
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return `${start} – ${formatCalendarDate(endDate, isSameMonth ? 'D' : 'MMM D')}`;
 }
 
 /** Returns "Round 2", "Round 2 suspended", "Playoff complete" or "Final". */

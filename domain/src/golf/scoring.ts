@@ -5,6 +5,7 @@ import {
   type GolfEntry,
   type GolfEntryStatus,
   type GolfFormat,
+  type GolfRoundScore,
   HOLE_COUNT,
   type HoleValues,
 } from './golf';
@@ -73,6 +74,15 @@ export function isBetterThanPar(toPar: number | null, format: GolfFormat): boole
 export function formatToPar(toPar: number | null, format: GolfFormat): string {
   if (toPar === null) return '–';
   return toPar === 0 && format !== 'stableford' ? 'E' : formatSigned(toPar);
+}
+
+/** Returns the round's strokes, or its points in Stableford. */
+export function formatRoundScore({ strokes, toPar }: GolfRoundScore, format: GolfFormat): string {
+  return format === 'stableford' ? formatToPar(toPar, format) : `${strokes ?? '–'}`;
+}
+
+export function formatPosition(position: string): string {
+  return position === NO_POSITION ? '–' : position;
 }
 
 /** Returns the position of the entry at `index` of `totals`, which are in leaderboard order. */
