@@ -14,12 +14,7 @@ export interface Golfer {
 export type GolfFormat = 'stroke' | 'stableford' | 'pairs' | 'match';
 
 export type GolfEventStatus =
-  | 'scheduled'
-  | 'live'
-  | 'suspended'
-  | 'roundComplete'
-  | 'final'
-  | 'canceled';
+  'scheduled' | 'live' | 'suspended' | 'roundComplete' | 'final' | 'canceled';
 
 export interface GolfEventSummary {
   id: string;
@@ -46,13 +41,7 @@ export interface GolfCourse {
 
 /** `scheduled` and `finished` describe the current round. `out` has left for an unstated reason. */
 export type GolfEntryStatus =
-  | 'scheduled'
-  | 'playing'
-  | 'finished'
-  | 'cut'
-  | 'withdrawn'
-  | 'disqualified'
-  | 'out';
+  'scheduled' | 'playing' | 'finished' | 'cut' | 'withdrawn' | 'disqualified' | 'out';
 
 /** A round in which at least one hole has been played. */
 export interface GolfRoundScore {

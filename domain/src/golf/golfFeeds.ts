@@ -49,9 +49,7 @@ export interface MatchPlayScorecard {
 }
 
 export type GolfScorecard =
-  | StrokePlayScorecard
-  | MatchPlayScorecard
-  | { type: 'notEntered'; rounds: [] };
+  StrokePlayScorecard | MatchPlayScorecard | { type: 'notEntered'; rounds: [] };
 
 export interface GolferListing extends Golfer {
   /** Present for a golfer in this week's field. */

@@ -108,8 +108,10 @@ export function buildTeeTimesSlides(
   followedGolferIds: string[],
   layout: SlideLayout,
 ): TeeTimesSlide[] {
-  const pages = paginateRows(getTeeTimeGroups(event), getTableCapacity(layout, 'teeTime'), (group) =>
-    group.entries.some((entry) => isFollowedEntry(entry, followedGolferIds)),
+  const pages = paginateRows(
+    getTeeTimeGroups(event),
+    getTableCapacity(layout, 'teeTime'),
+    (group) => group.entries.some((entry) => isFollowedEntry(entry, followedGolferIds)),
   );
   const heading = getEventHeading(event, 'Tee times');
   return pages.map((page, index) => ({

@@ -60,7 +60,8 @@ export function describeDeficit({
 }: StrokePlayScorecard): string | undefined {
   if (deficit === null) return undefined;
   if (event.status === 'final') {
-    if (entry.playoffHoles) return entry.position === '1' ? 'Won in a playoff' : 'Lost in a playoff';
+    if (entry.playoffHoles)
+      return entry.position === '1' ? 'Won in a playoff' : 'Lost in a playoff';
     if (deficit === 0) return undefined;
     return deficit < 0 ? `Won by ${-deficit}` : `${deficit} behind the winner`;
   }

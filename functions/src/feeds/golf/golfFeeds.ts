@@ -11,7 +11,12 @@ import {
   type GolfScorecard,
 } from '@rafters/domain/golf/golfFeeds';
 
-import { deriveFeed, type FeedContext, type FeedDefinition, type FeedResult } from '../feedDefinition';
+import {
+  deriveFeed,
+  type FeedContext,
+  type FeedDefinition,
+  type FeedResult,
+} from '../feedDefinition';
 import { getLeaderboardTiming } from './golfCadence';
 
 const CARDS_KEY: FeedKey<{ events: GolfEventCards[] }> = 'golf-cards/pga';

@@ -19,7 +19,10 @@ function fitName(name: string, size: number, width: number): string {
   return fits(abbreviatedName, MIN_FONT_SIZE) ? abbreviatedName : lastName;
 }
 
-interface GolferNamesProps extends Pick<SlideTextProps, 'size' | 'color' | 'customColor' | 'align'> {
+interface GolferNamesProps extends Pick<
+  SlideTextProps,
+  'size' | 'color' | 'customColor' | 'align'
+> {
   golfers: Golfer[];
   /** These golfers' names are set in a heavier weight. */
   followedGolferIds: string[];

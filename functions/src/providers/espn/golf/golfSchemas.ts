@@ -34,7 +34,11 @@ export const athleteNameSchema = z.object({
 
 export const golferSchema = athleteNameSchema
   .extend({ id: idSchema })
-  .transform(({ id, displayName, flag }): Golfer => ({ id, name: displayName, country: flag?.alt }));
+  .transform(({ id, displayName, flag }): Golfer => ({
+    id,
+    name: displayName,
+    country: flag?.alt,
+  }));
 
 export const rosterSchema = z
   .array(z.object({ athlete: golferSchema }))

@@ -84,7 +84,8 @@ function getCut(
   round: number,
 ): GolfCut | undefined {
   if (cutCount === undefined || cutScore === undefined) return undefined;
-  if (entries.some(({ status }) => status === 'cut')) return { toPar: cutScore, isProjected: false };
+  if (entries.some(({ status }) => status === 'cut'))
+    return { toPar: cutScore, isProjected: false };
   return round <= (cutRound ?? 0) ? { toPar: cutScore, isProjected: true } : undefined;
 }
 

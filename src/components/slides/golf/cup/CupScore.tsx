@@ -40,16 +40,33 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
   const nameSize = isTall ? 40 : pointsSize * 0.42;
   const middle = width / 2;
 
-  const renderTeam = (team: CupTeam, rival: CupTeam, direction: 'row' | 'row-reverse'): ReactElement => {
+  const renderTeam = (
+    team: CupTeam,
+    rival: CupTeam,
+    direction: 'row' | 'row-reverse',
+  ): ReactElement => {
     const color = getTextColorOn(getCupTeamColor(team.abbreviation));
     const hasWon = isFinal && (team.points ?? 0) > (rival.points ?? 0);
     return (
-      <Box style={[styles.team, isTall ? styles.tallTeam : [styles.wideTeam, { flexDirection: direction }]]}>
+      <Box
+        style={[
+          styles.team,
+          isTall ? styles.tallTeam : [styles.wideTeam, { flexDirection: direction }],
+        ]}
+      >
         <Row style={[styles.name, { flexDirection: direction }]}>
-          <SlideText size={nameSize} font="semibold" customColor={color} isUppercase fitWidth={middle * (isTall ? 0.72 : 0.5)}>
+          <SlideText
+            size={nameSize}
+            font="semibold"
+            customColor={color}
+            isUppercase
+            fitWidth={middle * (isTall ? 0.72 : 0.5)}
+          >
             {TEAM_NAMES[team.abbreviation] ?? team.abbreviation}
           </SlideText>
-          {hasWon && <SlideIcon name="trophy" size={nameSize * 0.9} customColor={color} label="Winner" />}
+          {hasWon && (
+            <SlideIcon name="trophy" size={nameSize * 0.9} customColor={color} label="Winner" />
+          )}
         </Row>
         <PulseOnChange value={team.points}>
           <SlideText size={pointsSize} font="numeralBold" customColor={color}>
@@ -61,7 +78,9 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
   };
 
   return (
-    <Panel style={[styles.panel, { height, backgroundColor: getCupTeamColor(secondTeam.abbreviation) }]}>
+    <Panel
+      style={[styles.panel, { height, backgroundColor: getCupTeamColor(secondTeam.abbreviation) }]}
+    >
       <Box style={StyleSheet.absoluteFill}>
         <SlideSvg width={width} height={height}>
           <Polygon

@@ -1,5 +1,10 @@
 import { createRange } from '@rafters/domain/collections/arrays';
-import { type GolfCup, type GolfMatch, HOLE_COUNT, type SideIndex } from '@rafters/domain/golf/golf';
+import {
+  type GolfCup,
+  type GolfMatch,
+  HOLE_COUNT,
+  type SideIndex,
+} from '@rafters/domain/golf/golf';
 import type { Clock } from '@rafters/domain/time/formatTime';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -54,7 +59,10 @@ function HoleStrip({ match, colors }: { match: GolfMatch; colors: string[] }): R
   return (
     <Row style={styles.holeStrip}>
       {createRange(HOLE_COUNT).map((index) => (
-        <Box key={index} style={[styles.hole, { backgroundColor: getColor(match.holeWinners[index]) }]} />
+        <Box
+          key={index}
+          style={[styles.hole, { backgroundColor: getColor(match.holeWinners[index]) }]}
+        />
       ))}
     </Row>
   );
@@ -135,7 +143,11 @@ export function MatchRow({
               </SlideText>
             </PulseOnChange>
             {progress !== '' && (
-              <SlideText size={standingSize * 0.5} color={match.status === 'live' ? 'negative' : 'textSecondary'} isUppercase>
+              <SlideText
+                size={standingSize * 0.5}
+                color={match.status === 'live' ? 'negative' : 'textSecondary'}
+                isUppercase
+              >
                 {progress}
               </SlideText>
             )}

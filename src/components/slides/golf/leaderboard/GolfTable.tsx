@@ -32,7 +32,10 @@ export function GolfTable({
     <Panel style={styles.fill}>
       <Row style={styles.header}>
         {columns.map(({ label, width }) => (
-          <Row key={label} style={width === undefined ? styles.mainHeading : [styles.heading, { width }]}>
+          <Row
+            key={label}
+            style={width === undefined ? styles.mainHeading : [styles.heading, { width }]}
+          >
             <SlideText size={24} isUppercase>
               {label}
             </SlideText>

@@ -50,7 +50,14 @@ function Cell({
   children: string;
 }): ReactElement {
   return (
-    <SlideText size={size} font="numeral" color={color} align="center" fitWidth={width} style={{ width }}>
+    <SlideText
+      size={size}
+      font="numeral"
+      color={color}
+      align="center"
+      fitWidth={width}
+      style={{ width }}
+    >
       {children}
     </SlideText>
   );
@@ -135,10 +142,18 @@ function Progress({ entry, event, metrics }: LeaderboardRowProps): ReactElement 
   const finishedLabel = entry.playoffHoles ? 'Playoff' : 'F';
   return (
     <>
-      <Cell width={metrics.today} size={metrics.textSize} color={getScoreColor(today, event.format)}>
+      <Cell
+        width={metrics.today}
+        size={metrics.textSize}
+        color={getScoreColor(today, event.format)}
+      >
         {formatToPar(today, event.format)}
       </Cell>
-      <Cell width={metrics.thru} size={metrics.textSize} color={status === 'finished' ? 'textSecondary' : 'text'}>
+      <Cell
+        width={metrics.thru}
+        size={metrics.textSize}
+        color={status === 'finished' ? 'textSecondary' : 'text'}
+      >
         {status === 'finished' ? finishedLabel : `${thru}${backNineMark}`}
       </Cell>
     </>
@@ -180,7 +195,11 @@ export function LeaderboardRow(props: LeaderboardRowProps): ReactElement {
               isHighlighted && styles.highlightedTotal,
             ]}
           >
-            <SlideText size={textSize * 1.05} font="numeralBold" color={isActive ? 'text' : 'textSecondary'}>
+            <SlideText
+              size={textSize * 1.05}
+              font="numeralBold"
+              color={isActive ? 'text' : 'textSecondary'}
+            >
               {formatToPar(entry.toPar, event.format)}
             </SlideText>
           </Box>

@@ -65,7 +65,12 @@ export function PreviewView({ slide }: { slide: PreviewSlide }): ReactElement {
         </Row>
         <Box>
           {nameLines.map((line) => (
-            <SlideText key={line} size={Math.min(nameSize, contentWidth / widestLine)} font="semibold" align="center">
+            <SlideText
+              key={line}
+              size={Math.min(nameSize, contentWidth / widestLine)}
+              font="semibold"
+              align="center"
+            >
               {line}
             </SlideText>
           ))}

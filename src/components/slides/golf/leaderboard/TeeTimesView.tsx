@@ -37,7 +37,13 @@ export function TeeTimesView({ slide }: { slide: TeeTimesSlide }): ReactElement 
       <SlideText size={timeSize} font="numeralBold" align="center" style={{ width: timeWidth }}>
         {teeTimeUtc ? formatTeeTime(teeTimeUtc, clock) : 'TBD'}
       </SlideText>
-      <SlideText size={timeSize} font="numeral" color="textSecondary" align="center" style={{ width: holeWidth }}>
+      <SlideText
+        size={timeSize}
+        font="numeral"
+        color="textSecondary"
+        align="center"
+        style={{ width: holeWidth }}
+      >
         {startHole ?? '–'}
       </SlideText>
       <Box style={!isTall && styles.entries}>

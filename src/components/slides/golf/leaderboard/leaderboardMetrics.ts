@@ -4,8 +4,24 @@ import type { LayoutShape, SlideLayout } from '@rafters/domain/slides/layout';
 import { TABLE_PADDING } from './GolfTable';
 
 const METRICS = {
-  wide: { position: 104, movement: 96, total: 150, today: 140, thru: 140, round: 112, textSize: 44 },
-  compact: { position: 88, movement: 76, total: 120, today: 104, thru: 104, round: 84, textSize: 38 },
+  wide: {
+    position: 104,
+    movement: 96,
+    total: 150,
+    today: 140,
+    thru: 140,
+    round: 112,
+    textSize: 44,
+  },
+  compact: {
+    position: 88,
+    movement: 76,
+    total: 120,
+    today: 104,
+    thru: 104,
+    round: 84,
+    textSize: 38,
+  },
   tall: { position: 64, movement: 56, total: 92, today: 84, thru: 76, round: 60, textSize: 36 },
 } satisfies Record<LayoutShape, object>;
 

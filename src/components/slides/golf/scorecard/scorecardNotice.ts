@@ -39,7 +39,11 @@ function describeNextRound({ entry }: StrokePlayScorecard, clock: Clock): string
   const { round, teeTimeUtc, startHole } = entry;
   if (!teeTimeUtc) return `Round ${round} is next`;
   const teeTime = formatDayAndTime(Date.parse(teeTimeUtc), clock);
-  return joinDetails(`Round ${round} tee time`, teeTime, startHole !== undefined && `Hole ${startHole}`);
+  return joinDetails(
+    `Round ${round} tee time`,
+    teeTime,
+    startHole !== undefined && `Hole ${startHole}`,
+  );
 }
 
 function describeWithdrawal(scorecard: StrokePlayScorecard): string {
@@ -55,7 +59,9 @@ function getRoundNotice({ rounds, cut, event }: StrokePlayScorecard): ScorecardN
   if (round && countPlayedHoles(round.holes) === 0)
     return createNotice('information-circle', 'Hole-by-hole scores are not available');
   const text = joinDetails(
-    round?.isComplete === false && (round.startHole ?? 1) > 1 && `Started on hole ${round.startHole}`,
+    round?.isComplete === false &&
+      (round.startHole ?? 1) > 1 &&
+      `Started on hole ${round.startHole}`,
     cut?.isProjected && `Projected cut ${formatToPar(cut.toPar, event.format)}`,
   );
   return text ? createNotice('flag', text) : undefined;
@@ -80,9 +86,16 @@ export function getScorecardNotice(
     case 'playoff':
       return createNotice('flame', describePlayoff(scorecard.entry.playoffHoles), 'negativeFill');
     case 'winner':
-      return createNotice('trophy', scorecard.entry.golfers.length > 1 ? 'Champions' : 'Champion', 'gold');
+      return createNotice(
+        'trophy',
+        scorecard.entry.golfers.length > 1 ? 'Champions' : 'Champion',
+        'gold',
+      );
     case 'finished':
-      return createNotice('checkmark-circle', scorecard.event.status === 'final' ? 'Final' : 'In the clubhouse');
+      return createNotice(
+        'checkmark-circle',
+        scorecard.event.status === 'final' ? 'Final' : 'In the clubhouse',
+      );
     case 'cut':
       return createNotice('cut', describeMissedCut(scorecard), 'text');
     case 'withdrawn':
