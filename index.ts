@@ -5,6 +5,7 @@ import { disconnectedBilling } from '@/services/billing';
 import { createFirebaseServices, initializeFirebase } from '@/services/firebase/firebaseServices';
 import { unavailablePush } from '@/services/push';
 import { secureStorage } from '@/services/secureStorage';
+import { watchNetwork } from '@/store/connectionStore';
 
 const firebase = initializeFirebase(
   {
@@ -19,4 +20,5 @@ registerApp({
   identity: { providers: [], requestToken: () => Promise.resolve(null) },
   billing: disconnectedBilling,
   push: unavailablePush,
+  watchNetwork,
 });

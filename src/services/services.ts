@@ -1,7 +1,7 @@
 import type { Auth } from './auth';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
-import type { AccountDatabase } from './database';
+import type { AccountDatabase, Unsubscribe } from './database';
 import type { Identity } from './identity';
 import type { Push } from './push';
 import type { KeyValueStorage } from './secureStorage';
@@ -14,6 +14,8 @@ export interface Services {
   identity: Identity;
   billing: Billing;
   push: Push;
+  /** Keeps `hasNetwork` of the connection store current. */
+  watchNetwork: () => Unsubscribe;
   /** Holds what must outlast the device cache, which tvOS can purge. */
   storage: KeyValueStorage;
 }

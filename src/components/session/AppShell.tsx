@@ -8,7 +8,6 @@ import { FONT_SOURCES } from '@/constants/fonts';
 import { useServices } from '@/hooks/useServices';
 import { clearCache } from '@/services/deviceCache';
 import { resetClock } from '@/services/serverClock';
-import { watchNetwork } from '@/store/connectionStore';
 import { syncSession, useSessionStore } from '@/store/sessionStore';
 
 import { AccountConnections } from './AccountConnections';
@@ -24,7 +23,7 @@ export function AppShell(): ReactElement {
   const access = useAccess();
   const isReady = (hasFonts || fontError !== null) && session !== undefined;
 
-  useEffect(() => watchNetwork(), []);
+  useEffect(() => services.watchNetwork(), [services]);
   useEffect(() => syncSession(services), [services]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
