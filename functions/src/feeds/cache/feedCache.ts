@@ -15,6 +15,8 @@ const LEASE_RETRY_MS = 500;
 /** How long a caller that has no value to fall back on waits for another instance's refresh. */
 const FIRST_VALUE_TIMEOUT_MS = 10 * SECOND_MS;
 const FIRST_VALUE_POLL_MS = 100;
+/** Below the app's timeout for a call, so that one slow feed cannot fail the others in a request. */
+export const LOOKUP_TIMEOUT_MS = 12 * SECOND_MS;
 
 export interface FeedCacheOptions {
   store: FeedStore;
@@ -26,7 +28,7 @@ export interface FeedCacheOptions {
 export interface FeedLookup {
   /** No account has requested the key before. */
   isMiss: boolean;
-  /** Refreshes the record first if it has expired. */
+  /** Refreshes an expired record first, and returns it as it was after `LOOKUP_TIMEOUT_MS`. */
   getRecord: () => Promise<FeedRecord>;
 }
 
@@ -58,19 +60,24 @@ export class FeedCache {
 
   /** Reads the store, and leaves it to the caller whether the provider may be asked. */
   async lookUp(key: string): Promise<FeedLookup> {
-    const definition = this.findDefinition(key);
-    if (!definition) throw new FeedError('invalid-key', `No feed has the key "${key}"`);
-
-    const stored = await sharePending(this.pendingReads, key, () => this.options.store.read(key));
+    const definition = this.requireDefinition(key);
+    const stored = await this.readStore(key);
     return {
       isMiss: !stored.record,
-      getRecord: () => this.getCurrentRecord(key, definition, stored),
+      getRecord: () =>
+        this.deferAfter(
+          LOOKUP_TIMEOUT_MS,
+          this.getCurrentRecord(key, definition, stored),
+          stored.record ?? EMPTY_FEED_RECORD,
+        ),
     };
   }
 
   /** Returns the feed's last good value, and throws `FeedError` when it has none. */
   async readFeed<Data>(key: FeedKey<Data>): Promise<FeedSnapshot<Data>> {
-    const { value, error, refreshAt } = await (await this.lookUp(key)).getRecord();
+    const definition = this.requireDefinition(key);
+    const stored = await this.readStore(key);
+    const { value, error, refreshAt } = await this.getCurrentRecord(key, definition, stored);
     if (!value)
       throw new FeedError(
         error ?? 'unavailable',
@@ -82,6 +89,28 @@ export class FeedCache {
 
   private findDefinition(key: string): FeedDefinition | undefined {
     return this.options.definitions.find((definition) => definition.keyPattern.test(key));
+  }
+
+  private requireDefinition(key: string): FeedDefinition {
+    const definition = this.findDefinition(key);
+    if (!definition) throw new FeedError('invalid-key', `No feed has the key "${key}"`);
+    return definition;
+  }
+
+  private readStore(key: string): Promise<StoredFeed> {
+    return sharePending(this.pendingReads, key, () => this.options.store.read(key));
+  }
+
+  /** Resolves to the result of `refresh`, or after `timeoutMs` to `previous` while it continues. */
+  private deferAfter(
+    timeoutMs: number,
+    refresh: Promise<FeedRecord>,
+    previous: FeedRecord,
+  ): Promise<FeedRecord> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => resolve(this.deferRefresh(previous)), timeoutMs);
+      refresh.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
   }
 
   private deferRefresh(record: FeedRecord): FeedRecord {
@@ -97,12 +126,17 @@ export class FeedCache {
     if (record && record.refreshAt > this.options.getNowMs()) return record;
 
     const hasPendingRefresh = this.pendingRefreshes.has(key);
+    // A refresh that outlives its lease stops being shared, so that this instance can start another.
     const refresh = sharePending(this.pendingRefreshes, key, () =>
-      this.refresh(key, definition, stored),
+      this.deferAfter(
+        LEASE_DURATION_MS,
+        this.refresh(key, definition, stored),
+        record ?? EMPTY_FEED_RECORD,
+      ),
     );
     if (!hasPendingRefresh || !record?.value) return refresh;
     // A prompt refresh is worth waiting for; a provider that hangs holds up only the lease holder.
-    return Promise.race([refresh, sleep(LEASE_RETRY_MS).then(() => this.deferRefresh(record))]);
+    return this.deferAfter(LEASE_RETRY_MS, refresh, record);
   }
 
   private async refresh(
