@@ -7,9 +7,9 @@ import { EMULATOR_LOG_PATH, warmFunctions, withEmulators } from '../harness/emul
 import { requireFreePort } from '../harness/prerequisites';
 import { createAccount } from '../seed/accounts/createAccount';
 import { EMPTY_ACCOUNT, getFurnishedAccount } from '../seed/accounts/testLogins';
+import { EXPO_ENVIRONMENT } from './expo';
 import { DEV_DIRECTORY } from './paths';
 import { runProgram } from './runProgram';
-import { EXPO_ENVIRONMENT } from './webBuild';
 
 const EXPO_PORT = 8081;
 

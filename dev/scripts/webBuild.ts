@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -6,22 +5,14 @@ import path from 'node:path';
 
 import serveHandler from 'serve-handler';
 
+import { runExpo } from './expo';
 import { DEV_DIRECTORY } from './paths';
 
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const WEB_BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
 /** Exports the dev entry for the browser, which drives the end-to-end tests and screenshots. */
 export function exportWebBuild(): void {
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY],
-    {
-      cwd: DEV_DIRECTORY,
-      env: { ...process.env, ...EXPO_ENVIRONMENT, CI: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  runExpo(DEV_DIRECTORY, ['export', '--platform=web', `--output-dir=${WEB_BUILD_DIRECTORY}`]);
 }
 
 export interface WebServer {
