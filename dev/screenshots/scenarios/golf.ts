@@ -132,9 +132,12 @@ const PAIRS = { format: 'pairs', name: 'Zurich Classic of New Orleans' } as cons
 const STABLEFORD = { format: 'stableford', name: 'Barracuda Championship' } as const;
 
 export const golfScenarios: Scenario[] = [
-  createScorecardScenario('playing', ABERG, { elapsed: [2, 6], plan: { name: 'Harbor Classic' } }),
+  createScorecardScenario('playing', MCILROY, {
+    elapsed: [3, 6],
+    plan: { name: 'Harbor Classic' },
+  }),
   createScorecardScenario('before-tee-time', DUMONT_DE_CHASSART, { elapsed: [-1, 4] }),
-  createScorecardScenario('back-nine-start', DUMONT_DE_CHASSART, { elapsed: [0, 5.5] }),
+  createScorecardScenario('back-nine-start', ABERG, { elapsed: [2, 5.2] }),
   createScorecardScenario('every-mark', BEZUIDENHOUT, { elapsed: [1, 5] }),
   createScorecardScenario('between-rounds', MCILROY, { elapsed: [2, 9] }),
   createScorecardScenario('suspended', SCHEFFLER, { elapsed: [0, 2], editEvent: suspendPlay }),

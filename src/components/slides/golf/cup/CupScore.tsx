@@ -14,6 +14,8 @@ import { SlideText } from '../../shared/SlideText';
 import { getCupTeamColor } from '../golfColors';
 
 const SLANT_WIDTH = 20;
+/** From this height, a team's name is set above its points. */
+const MIN_STACKED_HEIGHT = 230;
 const TEAM_NAMES: Record<string, string> = {
   USA: 'United States',
   EUR: 'Europe',
@@ -33,11 +35,11 @@ interface CupScoreProps {
 }
 
 export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElement {
-  const { shape, contentWidth: width } = useSlideLayout();
+  const { contentWidth: width } = useSlideLayout();
   const [firstTeam, secondTeam] = teams;
-  const isTall = shape === 'tall';
-  const pointsSize = Math.min(height * (isTall ? 0.6 : 0.86), width * (isTall ? 0.22 : 0.12));
-  const nameSize = isTall ? 40 : pointsSize * 0.42;
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const pointsSize = isStacked ? Math.min(height * 0.6, width * 0.3) : height * 0.86;
+  const nameSize = pointsSize * (isStacked ? 0.28 : 0.42);
   const middle = width / 2;
 
   const renderTeam = (
@@ -51,7 +53,7 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
       <Box
         style={[
           styles.team,
-          isTall ? styles.tallTeam : [styles.wideTeam, { flexDirection: direction }],
+          isStacked ? styles.stackedTeam : [styles.inlineTeam, { flexDirection: direction }],
         ]}
       >
         <Row style={[styles.name, { flexDirection: direction }]}>
@@ -60,12 +62,17 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
             font="semibold"
             customColor={color}
             isUppercase
-            fitWidth={middle * (isTall ? 0.72 : 0.5)}
+            fitWidth={middle * (isStacked ? 0.72 : 0.5)}
           >
             {TEAM_NAMES[team.abbreviation] ?? team.abbreviation}
           </SlideText>
           {hasWon && (
-            <SlideIcon name="trophy" size={nameSize * 0.9} customColor={color} label="Winner" />
+            <SlideIcon
+              name="trophy"
+              size={Math.min(nameSize * 0.9, middle * 0.1)}
+              customColor={color}
+              label="Winner"
+            />
           )}
         </Row>
         <PulseOnChange value={team.points}>
@@ -98,7 +105,7 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row' },
   team: { width: '50%', alignItems: 'center' },
-  tallTeam: { justifyContent: 'center' },
-  wideTeam: { justifyContent: 'space-between', paddingHorizontal: 48 },
+  stackedTeam: { justifyContent: 'center' },
+  inlineTeam: { justifyContent: 'space-between', paddingHorizontal: 48 },
   name: { gap: 14 },
 });

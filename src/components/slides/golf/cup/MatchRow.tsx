@@ -16,7 +16,6 @@ import { Box, Panel, Row } from '../../shared/Box';
 import { Gradient } from '../../shared/Gradient';
 import { PulseOnChange } from '../../shared/PulseOnChange';
 import { useSlideClock, useSlideLayout } from '../../shared/slideEnvironment';
-import { SlideIcon } from '../../shared/SlideIcon';
 import { SlideText } from '../../shared/SlideText';
 import { formatTeeTime } from '../formatTeeTime';
 import { getCupTeamColor } from '../golfColors';
@@ -29,7 +28,6 @@ const METRICS = {
 };
 const HOLE_STRIP_HEIGHT = 10;
 const SESSION_HEIGHT = 34;
-const STAR_WIDTH = 32;
 
 interface MatchRowProps {
   match: GolfMatch;
@@ -87,7 +85,7 @@ export function MatchRow({
   const renderSide = (side: SideIndex): ReactElement => {
     const golfers = match.sides[side];
     const hasLost = match.status === 'final' && match.leader !== null && match.leader !== side;
-    const isFollowed = golfers.some(({ id }) => followedGolferIds.includes(id));
+
     const color = colors[side] ?? SLIDE_COLORS.line;
     const fills = [addAlpha(color, 0.62), addAlpha(color, 0)] as const;
     return (
@@ -107,9 +105,9 @@ export function MatchRow({
           size={Math.min(maxNameSize, namesHeight * (golfers.length > 1 ? 0.32 : 0.42))}
           color={hasLost ? 'textMuted' : 'text'}
           align={side === 0 ? 'left' : 'right'}
-          width={sideWidth - 2 * padding - (isFollowed ? STAR_WIDTH : 0)}
+          width={sideWidth - 2 * padding}
+          hasStar
         />
-        {isFollowed && <SlideIcon name="star" size={24} label="Followed" />}
       </Box>
     );
   };
@@ -168,7 +166,7 @@ const styles = StyleSheet.create({
     backgroundColor: SLIDE_COLORS.surfaceRaised,
   },
   sides: { flex: 1 },
-  side: { alignSelf: 'stretch', alignItems: 'center', gap: 8 },
+  side: { alignSelf: 'stretch', alignItems: 'center' },
   center: { alignItems: 'center', gap: 4 },
   standing: { alignItems: 'center' },
   wideStanding: { flexDirection: 'row', gap: 20 },

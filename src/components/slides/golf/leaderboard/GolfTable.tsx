@@ -1,5 +1,6 @@
 import { TABLE_DIVIDER_HEIGHT, TABLE_HEADER_HEIGHT } from '@rafters/domain/golf/golfLayout';
 import type { SlidePage } from '@rafters/domain/slides/slideSource';
+import { joinDetails } from '@rafters/domain/text/formatText';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,10 +23,13 @@ export interface TableColumn {
 export function GolfTable({
   columns,
   page,
+  note,
   children,
 }: {
   columns: TableColumn[];
   page?: SlidePage;
+  /** Follows the page number in the header. */
+  note?: string;
   children: ReactNode;
 }): ReactElement {
   return (
@@ -39,9 +43,12 @@ export function GolfTable({
             <SlideText size={24} isUppercase>
               {label}
             </SlideText>
-            {width === undefined && page && page.count > 1 && (
+            {width === undefined && (
               <SlideText size={24} font="light" color="textSecondary">
-                {`Page ${page.index + 1} of ${page.count}`}
+                {joinDetails(
+                  page && page.count > 1 && `Page ${page.index + 1} of ${page.count}`,
+                  note,
+                )}
               </SlideText>
             )}
           </Row>

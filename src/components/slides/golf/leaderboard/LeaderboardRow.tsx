@@ -69,7 +69,7 @@ function Movement({ entry, metrics }: LeaderboardRowProps): ReactElement {
   const color = positionsGained > 0 ? 'positive' : 'textMuted';
   return (
     <Row style={{ width: metrics.movement }}>
-      {positionsGained !== 0 && isActiveEntry(entry) && (
+      {metrics.isMovementShown && positionsGained !== 0 && isActiveEntry(entry) && (
         <>
           <SlideIcon
             name={positionsGained > 0 ? 'caret-up' : 'caret-down'}
@@ -131,7 +131,7 @@ function Progress({ entry, event, metrics }: LeaderboardRowProps): ReactElement 
   const width = metrics.today + metrics.thru;
   const backNineMark = startHole > 1 ? '*' : '';
   if (!isActiveEntry(entry)) return <Box style={{ width }} />;
-  if (status === 'scheduled') {
+  if (status !== 'finished' && thru === 0) {
     return (
       <Cell width={width} size={metrics.textSize * 0.8} color="textSecondary">
         {teeTimeUtc ? formatTeeTime(teeTimeUtc, clock) + backNineMark : '–'}
@@ -184,7 +184,7 @@ export function LeaderboardRow(props: LeaderboardRowProps): ReactElement {
           </SlideText>
         )}
       </Box>
-      {metrics.movement > 0 && <Movement {...props} />}
+      <Movement {...props} />
       <Names {...props} />
       <Box style={[styles.centered, { width: metrics.total }]}>
         <PulseOnChange value={entry.toPar}>

@@ -1,7 +1,7 @@
 import { createRange } from '@rafters/domain/collections/arrays';
 import type { GolfEntry } from '@rafters/domain/golf/golf';
 import type { LeaderboardSlide } from '@rafters/domain/golf/leaderboardSlides';
-import { formatToPar } from '@rafters/domain/golf/scoring';
+import { formatToPar, isActiveEntry } from '@rafters/domain/golf/scoring';
 import { Fragment, type ReactElement } from 'react';
 
 import { useSlideLayout } from '../../shared/slideEnvironment';
@@ -11,14 +11,26 @@ import { LeaderboardRow } from './LeaderboardRow';
 
 export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactElement {
   const { event, rows, pinnedRows, cutLine, followedGolferIds, page } = slide;
-  const metrics = getLeaderboardMetrics(useSlideLayout(), event);
+  const layout = useSlideLayout();
+  const metrics = getLeaderboardMetrics(layout, event);
+  const activeEntries = [...rows, ...pinnedRows].filter(isActiveEntry);
+  const hasOnlyTeeTimes = activeEntries.every(({ status }) => status === 'scheduled');
+  const progressColumns = hasOnlyTeeTimes
+    ? [{ label: 'Tee time', width: metrics.today + metrics.thru }]
+    : [
+        { label: 'Today', width: metrics.today },
+        { label: 'Thru', width: metrics.thru },
+      ];
+  const hasBackNineMark =
+    metrics.thru > 0 &&
+    activeEntries.some(({ status, startHole = 1 }) => status !== 'finished' && startHole > 1);
+  const note = hasBackNineMark && layout.shape !== 'tall' ? '* Back-nine start' : undefined;
   const columns: TableColumn[] = [
     { label: 'Pos', width: metrics.position },
     { label: '', width: metrics.movement },
     { label: event.format === 'pairs' ? 'Team' : 'Player' },
     { label: event.format === 'stableford' ? 'Points' : 'Total', width: metrics.total },
-    { label: 'Today', width: metrics.today },
-    { label: 'Thru', width: metrics.thru },
+    ...progressColumns,
     ...createRange(event.roundCount).map((index) => ({
       label: `R${index + 1}`,
       width: metrics.round,
@@ -36,12 +48,12 @@ export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactEl
   );
 
   return (
-    <GolfTable columns={columns} page={page}>
+    <GolfTable columns={columns} page={page} note={note}>
       {rows.map((entry) => (
         <Fragment key={entry.id}>
           {entry.id === cutLine?.entryId && (
             <GolfTableDivider
-              label={`${cutLine.isProjected ? 'Projected cut' : 'Cut'} ${formatToPar(cutLine.toPar, event.format)}`}
+              label={`${cutLine.isProjected ? 'Projected cut' : 'Cut line'}: ${formatToPar(cutLine.toPar, event.format)}`}
               color="gold"
             />
           )}

@@ -25,10 +25,15 @@ const METRICS = {
   tall: { position: 64, movement: 56, total: 92, today: 84, thru: 76, round: 60, textSize: 36 },
 } satisfies Record<LayoutShape, object>;
 
+/** Takes the place of the movement column where that is hidden. */
+const NAME_INDENT = 12;
 const MIN_NAME_WIDTHS: Record<LayoutShape, number> = { wide: 520, compact: 440, tall: 300 };
 
 /** Column widths; a column that is not shown has the width 0. */
-export type LeaderboardMetrics = (typeof METRICS)['wide'] & { name: number };
+export type LeaderboardMetrics = (typeof METRICS)['wide'] & {
+  name: number;
+  isMovementShown: boolean;
+};
 
 export function getLeaderboardMetrics(
   { shape, contentWidth }: SlideLayout,
@@ -39,11 +44,20 @@ export function getLeaderboardMetrics(
     widths.reduce((remaining, width) => remaining - width, contentWidth - 2 * TABLE_PADDING);
   // A finished event has no round in progress, so its round scores take that room.
   const isFinal = status === 'final';
-  const movement = isFinal && shape === 'tall' ? 0 : metrics.movement;
+  const isMovementShown = !isFinal || shape !== 'tall';
+  const movement = isMovementShown ? metrics.movement : NAME_INDENT;
   const today = isFinal ? 0 : metrics.today;
   const thru = isFinal ? 0 : metrics.thru;
   const freeWidth = getRemainingWidth(metrics.position, movement, metrics.total, today, thru);
   const hasRounds = isFinal || freeWidth - roundCount * metrics.round >= MIN_NAME_WIDTHS[shape];
   const round = hasRounds ? metrics.round : 0;
-  return { ...metrics, movement, today, thru, round, name: freeWidth - roundCount * round };
+  return {
+    ...metrics,
+    isMovementShown,
+    movement,
+    today,
+    thru,
+    round,
+    name: freeWidth - roundCount * round,
+  };
 }

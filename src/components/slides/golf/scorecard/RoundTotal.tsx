@@ -13,7 +13,7 @@ import { SlideText } from '../../shared/SlideText';
 import { getScoreColor, GOLF_COLORS } from '../golfColors';
 
 interface RoundTotalProps {
-  round: ScorecardRound | undefined;
+  round: ScorecardRound;
   par: number | null;
   format: GolfFormat;
 }
@@ -30,7 +30,7 @@ export function RoundTotalColumn({
     <Panel style={[styles.column, { width }]}>
       <Box style={[styles.cell, styles.heading, { height: rowHeight }]}>
         <SlideText size={rowHeight * 0.53} isUppercase>
-          Total
+          Round
         </SlideText>
       </Box>
       <Box style={[styles.cell, styles.parCell, { height: rowHeight }]}>
@@ -39,20 +39,14 @@ export function RoundTotalColumn({
         </SlideText>
       </Box>
       <Box style={[styles.cell, styles.strokesCell]}>
-        <PulseOnChange value={round?.strokes}>
+        <PulseOnChange value={round.strokes}>
           <SlideText size={width * 0.62} font="numeralBold" testID="round-strokes">
-            {round?.strokes ?? '–'}
+            {round.strokes ?? '–'}
           </SlideText>
         </PulseOnChange>
-        {round && (
-          <SlideText
-            size={width * 0.3}
-            font="numeralBold"
-            color={getScoreColor(round.toPar, format)}
-          >
-            {formatToPar(round.toPar, format)}
-          </SlideText>
-        )}
+        <SlideText size={width * 0.3} font="numeralBold" color={getScoreColor(round.toPar, format)}>
+          {formatToPar(round.toPar, format)}
+        </SlideText>
       </Box>
     </Panel>
   );
@@ -64,21 +58,28 @@ export function RoundTotalStrip({
   par,
   courseName,
   width,
-}: Omit<RoundTotalProps, 'format'> & { courseName?: string; width: number }): ReactElement {
+}: {
+  round?: ScorecardRound;
+  par: number | null;
+  courseName?: string;
+  width: number;
+}): ReactElement {
   return (
     <Panel>
       <Row style={styles.strip}>
-        <SlideText size={28} font="light" color="textSecondary" fitWidth={width - 190}>
+        <SlideText size={28} font="light" color="textSecondary" fitWidth={width - 220}>
           {joinDetails(courseName, par !== null && `Par ${par}`)}
         </SlideText>
-        <Row style={styles.stripTotal}>
-          <SlideText size={26} color="textSecondary" isUppercase>
-            Total
-          </SlideText>
-          <SlideText size={52} font="numeralBold" testID="round-strokes">
-            {round?.strokes ?? '–'}
-          </SlideText>
-        </Row>
+        {round && (
+          <Row style={styles.stripTotal}>
+            <SlideText size={26} color="textSecondary" isUppercase>
+              {`Round ${round.round}`}
+            </SlideText>
+            <SlideText size={52} font="numeralBold" testID="round-strokes">
+              {round.strokes ?? '–'}
+            </SlideText>
+          </Row>
+        )}
       </Row>
     </Panel>
   );

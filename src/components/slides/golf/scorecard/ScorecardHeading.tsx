@@ -12,7 +12,7 @@ import { SlideText } from '../../shared/SlideText';
 import type { ScorecardStat } from './scorecardStats';
 
 const STAT_LABEL_RATIO = 0.24;
-const STAT_GAP_RATIO = 0.45;
+const STAT_GAP_RATIO = 0.52;
 
 /** Returns the width of `stats` with values of `size`. */
 export function measureStats(stats: ScorecardStat[], size: number): number {

@@ -104,15 +104,17 @@ export function ScorecardView({ scorecard, state }: ScorecardViewProps): ReactEl
       </Row>
       <Row style={{ gap: cardGap }}>
         <Box style={{ gap: cardGap }}>
-          {renderNines(contentWidth - totalWidth - cardGap, nineHeight)}
+          {renderNines(contentWidth - (round ? totalWidth + cardGap : 0), nineHeight)}
         </Box>
-        <RoundTotalColumn
-          round={round}
-          par={par}
-          format={event.format}
-          width={totalWidth}
-          rowHeight={getHeadingRowHeight(nineHeight)}
-        />
+        {round && (
+          <RoundTotalColumn
+            round={round}
+            par={par}
+            format={event.format}
+            width={totalWidth}
+            rowHeight={getHeadingRowHeight(nineHeight)}
+          />
+        )}
       </Row>
       <Row style={[styles.line, { height: footerHeight }]}>
         {notice ? (

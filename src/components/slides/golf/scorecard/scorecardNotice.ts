@@ -62,7 +62,7 @@ function getRoundNotice({ rounds, cut, event }: StrokePlayScorecard): ScorecardN
     round?.isComplete === false &&
       (round.startHole ?? 1) > 1 &&
       `Started on hole ${round.startHole}`,
-    cut?.isProjected && `Projected cut ${formatToPar(cut.toPar, event.format)}`,
+    cut?.isProjected && `Projected cut: ${formatToPar(cut.toPar, event.format)}`,
   );
   return text ? createNotice('flag', text) : undefined;
 }
