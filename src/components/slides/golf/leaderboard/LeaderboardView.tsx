@@ -25,7 +25,7 @@ export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactEl
     metrics.thru > 0 &&
     activeEntries.some(({ status, startHole = 1 }) => status !== 'finished' && startHole > 1);
   const note = hasBackNineMark && layout.shape !== 'tall' ? '* Back-nine start' : undefined;
-  const columns: TableColumn[] = [
+  const allColumns: TableColumn[] = [
     { label: 'Pos', width: metrics.position },
     { label: '', width: metrics.movement },
     { label: event.format === 'pairs' ? 'Team' : 'Player' },
@@ -35,7 +35,8 @@ export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactEl
       label: `R${index + 1}`,
       width: metrics.round,
     })),
-  ].filter(({ width }) => width !== 0);
+  ];
+  const columns = allColumns.filter(({ width }) => width !== 0);
 
   const renderRow = (entry: GolfEntry): ReactElement => (
     <LeaderboardRow
