@@ -63,9 +63,10 @@ export const weatherScenarios: Scenario[] = [
   createScenario('heat-advisory', {
     zip: '85288',
     now: SUMMER_AFTERNOON,
-    getOverrides: ({ forecast }) => ({
+    getOverrides: ({ forecast, hourly }) => ({
       condition: 'Clear',
       tempF: 112,
+      hourly: hourly.map((hour, index) => ({ ...hour, tempF: 112 - index })),
       forecast: forecast.map((day, index) => ({ ...day, hi: 114 - index, lo: 100 - index })),
     }),
     alerts: [{ event: 'Heat Advisory', isSevere: false, endsAt: '2027-07-16T03:00Z' }],
@@ -73,7 +74,8 @@ export const weatherScenarios: Scenario[] = [
   createScenario('blizzard', {
     zip: '56649',
     now: WINTER_NOON,
-    getOverrides: ({ forecast }) => ({
+    getOverrides: ({ forecast, hourly }) => ({
+      hourly: hourly.map((hour, index) => ({ ...hour, tempF: index - 24 })),
       condition: 'Heavy Snow and Blowing Snow',
       tempF: -24,
       feelsLikeF: -51,
@@ -101,6 +103,7 @@ export const weatherScenarios: Scenario[] = [
       forecast: forecast.map((day, index) => ({
         ...day,
         condition: DAILY_CONDITIONS[index - 1] ?? day.condition,
+        precipitationPct: index > 3 ? index * 15 : 0,
         lo: index === forecast.length - 1 ? null : day.lo,
       })),
     }),

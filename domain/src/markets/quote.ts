@@ -61,3 +61,8 @@ export function getQuoteKey(symbol: string): FeedKey<Quote> {
 export function getChangePct(price: number, basePrice: number): number {
   return ((price - basePrice) / basePrice) * 100;
 }
+
+export function getTrend(price: number, basePrice: number): 'rising' | 'falling' | 'unchanged' {
+  if (price === basePrice) return 'unchanged';
+  return price > basePrice ? 'rising' : 'falling';
+}

@@ -2,7 +2,7 @@ import { splitEvenly } from '@rafters/domain/collections/arrays';
 import type { LotteryDraw, LotteryGameId } from '@rafters/domain/lottery/lottery';
 import type { ReactElement } from 'react';
 
-import { LOTTERY_COLORS, MAIN_BALL_COLOR } from '@/components/lottery/lotteryColors';
+import { getBalls } from '@/components/lottery/lotteryColors';
 
 import { Box, Row } from '../shared/Box';
 import { LotteryBall } from './LotteryBall';
@@ -24,14 +24,10 @@ export function DrawBalls({
   ballSize,
   columnCount = BALL_COUNT,
 }: DrawBallsProps): ReactElement {
-  const balls = [
-    ...draw.numbers.map((value) => ({ value, color: MAIN_BALL_COLOR })),
-    { value: draw.bonus, color: LOTTERY_COLORS[gameId].bonusBall },
-  ];
   const gap = ballSize * (BALL_PITCH - 1);
   return (
     <Box style={{ gap }}>
-      {splitEvenly(balls, columnCount).map((rowBalls, rowIndex) => (
+      {splitEvenly(getBalls(gameId, draw), columnCount).map((rowBalls, rowIndex) => (
         <Row key={rowIndex} style={{ gap }}>
           {rowBalls.map((ball, index) => (
             <LotteryBall key={index} {...ball} size={ballSize} />

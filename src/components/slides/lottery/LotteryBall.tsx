@@ -2,19 +2,14 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
+import type { Ball } from '@/components/lottery/lotteryColors';
 import { getTextColorOn, mixColors } from '@/utils/color';
 
 import { Box } from '../shared/Box';
 import { SlideSvg } from '../shared/SlideSvg';
 import { SlideText } from '../shared/SlideText';
 
-interface LotteryBallProps {
-  value: number;
-  color: string;
-  size: number;
-}
-
-export function LotteryBall({ value, color, size }: LotteryBallProps): ReactElement {
+export function LotteryBall({ value, color, size }: Ball & { size: number }): ReactElement {
   const gradientId = useId();
   return (
     <Box style={[styles.ball, { width: size, height: size }]}>

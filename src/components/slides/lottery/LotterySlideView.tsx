@@ -1,4 +1,8 @@
-import { formatNextDraw, formatPendingDraw } from '@rafters/domain/lottery/formatDraw';
+import {
+  formatNextDraw,
+  formatPendingDraw,
+  formatTimeToDraw,
+} from '@rafters/domain/lottery/formatDraw';
 import type { LotteryResults } from '@rafters/domain/lottery/lottery';
 import type { LotterySlide } from '@rafters/domain/lottery/lotterySlides';
 import { formatCalendarDate } from '@rafters/domain/time/zonedTime';
@@ -30,18 +34,21 @@ function NextDraw({ results, width, height }: PanelProps): ReactElement {
   const pendingDraw = formatPendingDraw(results, clock);
   const textWidth = width - 2 * PANEL_PADDING;
   return (
-    <Panel style={[styles.panel, { width, height }]}>
-      <SlideText size={28} color="textSecondary" isUppercase>
+    <Panel style={[styles.panel, styles.nextDraw, { width, height }]}>
+      <SlideText size={28} isUppercase>
         Next draw
       </SlideText>
       <SlideText size={height * 0.32} font="medium" fitWidth={textWidth}>
         {formatNextDraw(results.game, clock)}
       </SlideText>
-      {pendingDraw && (
-        <SlideText size={28} color="gold" fitWidth={textWidth}>
-          {pendingDraw}
-        </SlideText>
-      )}
+      <SlideText
+        size={30}
+        font={pendingDraw ? 'regular' : 'light'}
+        color={pendingDraw ? 'gold' : 'text'}
+        fitWidth={textWidth}
+      >
+        {pendingDraw ?? formatTimeToDraw(results.game, clock)}
+      </SlideText>
     </Panel>
   );
 }
@@ -52,7 +59,7 @@ function EarlierDraws({ results, width, height }: PanelProps): ReactElement {
     <Panel style={[styles.panel, { width, height, gap: ballSize / 4 }]}>
       {results.earlierDraws.map((draw) => (
         <Row key={draw.drawDate} style={styles.earlierDraw}>
-          <SlideText size={ballSize * 0.46} color="textSecondary">
+          <SlideText size={ballSize * 0.46}>
             {formatCalendarDate(draw.drawDate, 'ddd, MMM D')}
           </SlideText>
           <DrawBalls gameId={results.game} draw={draw} ballSize={ballSize} />
@@ -100,5 +107,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PANEL_PADDING,
     backgroundColor: SLIDE_COLORS.surfaceTranslucent,
   },
+  nextDraw: { alignItems: 'center' },
   earlierDraw: { justifyContent: 'space-between' },
 });

@@ -1,6 +1,8 @@
 import { formatChangePct, formatPrice } from '@rafters/domain/markets/formatQuote';
-import { getChangePct } from '@rafters/domain/markets/quote';
+import { getChangePct, getTrend } from '@rafters/domain/markets/quote';
 import type { ReactElement } from 'react';
+
+import { TRENDS } from '@/components/markets/trends';
 
 import { Row } from '../shared/Box';
 import { SlideIcon } from '../shared/SlideIcon';
@@ -13,29 +15,19 @@ interface PriceChangeProps {
   hasAmount?: boolean;
 }
 
-/** The arrow marks the direction as well as the colour does. */
 export function PriceChange({
   price,
   basePrice,
   size,
   hasAmount = false,
 }: PriceChangeProps): ReactElement {
-  const isRising = price > basePrice;
-  const trendColor = isRising ? 'positive' : 'negative';
-  const isUnchanged = price === basePrice;
+  const { color, arrow } = TRENDS[getTrend(price, basePrice)];
   const percentage = formatChangePct(getChangePct(price, basePrice));
   const amount = formatPrice(Math.abs(price - basePrice), price);
   return (
     <Row style={{ gap: size * 0.12 }}>
-      {!isUnchanged && (
-        <SlideIcon
-          name={isRising ? 'caret-up' : 'caret-down'}
-          label={isRising ? 'Up' : 'Down'}
-          size={size * 0.85}
-          color={trendColor}
-        />
-      )}
-      <SlideText size={size} font="numeralBold" color={isUnchanged ? 'textSecondary' : trendColor}>
+      {arrow && <SlideIcon {...arrow} size={size * 0.85} color={color} />}
+      <SlideText size={size} font="numeralBold" color={color}>
         {hasAmount ? `${amount} (${percentage})` : percentage}
       </SlideText>
     </Row>

@@ -20,9 +20,11 @@ type CardProps = Size & { quote: Quote };
 function CompactContent({ quote, width, height }: CardProps): ReactElement {
   const textScale = Math.min(Math.max(1, height / 270), Math.max(1, width / 500), 1.5);
   const lineSize = 24 * textScale;
-  const chartHeight = height - HEADING_HEIGHTS.inline * textScale - getSessionLineHeight(lineSize);
+  const chartHeight =
+    height - HEADING_HEIGHTS.inline * textScale - getSessionLineHeight(lineSize) - GAP;
   return (
     <>
+      {' '}
       <InlineHeading quote={quote} width={width} textScale={textScale} />
       <IntradayChart quote={quote} width={width} height={chartHeight} />
       <SessionLine quote={quote} size={lineSize} />

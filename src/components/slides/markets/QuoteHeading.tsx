@@ -9,7 +9,7 @@ import { SlideText } from '../shared/SlideText';
 import { PriceChange } from './PriceChange';
 
 /** Heights at `textScale` 1. */
-export const HEADING_HEIGHTS = { stacked: 310, inline: 116 };
+export const HEADING_HEIGHTS = { stacked: 310, inline: 118 };
 
 interface HeadingProps {
   quote: Quote;

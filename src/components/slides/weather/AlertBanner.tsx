@@ -16,7 +16,7 @@ import { SlideText } from '../shared/SlideText';
 export const ALERT_BANNER_HEIGHT = 100;
 const MAX_BANNER_COUNTS = { wide: 3, compact: 3, tall: 1 };
 /** The icon, its gap and the padding. */
-const TEXT_INSET = 124;
+const TEXT_INSET = 126;
 
 /** Shows the most severe of `alerts` side by side, and counts the rest. */
 export function AlertBanner({
@@ -31,6 +31,8 @@ export function AlertBanner({
   const hiddenCount = alerts.length - visibleAlerts.length;
   const textWidth = (contentWidth + gap) / visibleAlerts.length - gap - TEXT_INSET;
 
+  const isOneLine = shape !== 'tall' && alerts.length === 1;
+
   return (
     <Row style={{ gap }}>
       {visibleAlerts.map((alert, index) => {
@@ -40,11 +42,11 @@ export function AlertBanner({
         return (
           <Row key={index} style={[styles.banner, { backgroundColor: fill }]}>
             <SlideIcon name="warning" size={56} customColor={textProps.customColor} />
-            <Box style={styles.text}>
-              <SlideText size={36} font="semibold" isUppercase {...textProps}>
+            <Box style={[styles.text, isOneLine && styles.oneLine]}>
+              <SlideText size={isOneLine ? 48 : 36} font="semibold" isUppercase {...textProps}>
                 {alert.event}
               </SlideText>
-              <SlideText size={26} {...textProps}>
+              <SlideText size={isOneLine ? 38 : 26} {...textProps}>
                 {joinDetails(formatAlertPeriod(alert, clock), hasMore && `${hiddenCount} more`)}
               </SlideText>
             </Box>
@@ -60,8 +62,9 @@ const styles = StyleSheet.create({
     flex: 1,
     height: ALERT_BANNER_HEIGHT,
     borderRadius: 16,
-    paddingHorizontal: 22,
+    paddingHorizontal: 24,
     gap: 20,
   },
   text: { flex: 1 },
+  oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -21,9 +21,9 @@ import { useSlideClock, useSlideLayout } from '../shared/slideEnvironment';
 import { SlideText } from '../shared/SlideText';
 import { SlideSkyIcon } from './SlideSkyIcon';
 
-const GAP = 40;
+const GAP = 48;
 /** The condition and three lines of details, where they are under the temperature. */
-const STACKED_TEXT_HEIGHT = 210;
+const STACKED_TEXT_HEIGHT = 236;
 
 interface CurrentWeatherProps {
   outlook: Outlook;
@@ -62,7 +62,10 @@ export function CurrentWeather(props: CurrentWeatherProps): ReactElement {
     ? Math.min((height - STACKED_TEXT_HEIGHT) / 1.1, (contentWidth - GAP) / widthRatio)
     : Math.min(height / 1.1, (contentWidth * 0.56) / widthRatio);
   const textWidth = contentWidth - (isStacked ? 0 : temperatureSize * widthRatio + 2 * GAP);
-  const textSize = isStacked ? 32 : Math.min(44, height / 7.5);
+  const textSize = isStacked ? 34 : Math.min(44, height / 7.5);
+  const condition = formatCondition(outlook.current.condition);
+  // A condition that needs more than a moderate reduction wraps instead.
+  const isWrapped = !isStacked && measureText(condition, 'medium') * textSize * 1.4 > textWidth;
   const textProps = { fitWidth: textWidth, align: isStacked ? 'center' : 'left' } as const;
 
   return (
@@ -77,10 +80,16 @@ export function CurrentWeather(props: CurrentWeatherProps): ReactElement {
           {temperature}
         </SlideText>
       </Row>
-      <Box>
-        <SlideText size={textSize * 1.9} font="medium" {...textProps}>
-          {formatCondition(outlook.current.condition)}
-        </SlideText>
+      <Box style={{ maxWidth: textWidth }}>
+        {isWrapped ? (
+          <SlideText size={textSize * 1.3} font="medium" maxLines={2}>
+            {condition}
+          </SlideText>
+        ) : (
+          <SlideText size={textSize * 1.9} font="medium" {...textProps}>
+            {condition}
+          </SlideText>
+        )}
         {detailLines.map((line) => (
           <SlideText
             key={line}

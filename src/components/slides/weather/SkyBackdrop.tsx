@@ -34,14 +34,13 @@ const SNOW: Particles[] = [
   { count: 80, stroke: DOT, width: 7, opacity: 0.14 },
   { count: 24, stroke: DOT, width: 15, opacity: 0.12 },
 ];
-const MIST: Particles[] = [{ count: 18, stroke: 'h420', width: 56, opacity: 0.03 }];
 
 const PARTICLES_BY_SKY: Record<Sky, Particles[]> = {
   clear: [],
   partlyCloudy: [],
   wind: [],
   cloudy: [],
-  fog: MIST,
+  fog: [],
   rain: RAIN,
   storm: RAIN,
   sleet: [...RAIN.slice(0, 1), ...SNOW.slice(0, 1)],
