@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
+import { WorldCupPicker } from '@/components/worldCup/WorldCupPicker';
 
 export default function WorldCupRoute(): ReactElement {
-  return <Screen title="WorldCup">{null}</Screen>;
+  return (
+    <Screen title="World Cup">
+      <WorldCupPicker />
+    </Screen>
+  );
 }

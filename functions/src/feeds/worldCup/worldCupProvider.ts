@@ -1,1 +1,6 @@
-export type WorldCupProvider = object;
+import type { WorldCupMatch } from '@rafters/domain/worldCup/worldCup';
+
+export interface WorldCupProvider {
+  /** Returns the matches of a US Eastern day (`YYYY-MM-DD`) or of a year (`YYYY`). */
+  getMatches: (dayOrYear: string) => Promise<WorldCupMatch[]>;
+}

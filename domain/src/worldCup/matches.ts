@@ -1,0 +1,66 @@
+import { type Follow, getFollowedTeamIds } from '../account/follows';
+import { deduplicateBy } from '../collections/arrays';
+import { memoizeByIdentity } from '../collections/memoize';
+import { type FeedDataByKey, getFeedData } from '../feeds/feedKey';
+import type { Game, GameTeam, Team } from '../games/game';
+import { compareByStart } from '../games/gameOrder';
+import { findGameTeam, getKnownTeams, toTeam } from '../playoffs/series';
+import { type KnockoutSide, WORLD_CUP_KEY, type WorldCup, type WorldCupMatch } from './worldCup';
+
+function fillPlaceholder(gameTeam: GameTeam, { team }: KnockoutSide): GameTeam {
+  return gameTeam.isPlaceholder && team ? { ...team, score: 0 } : gameTeam;
+}
+
+/** Returns every match in order of play, with the winners that the provider has yet to advance. */
+export const getMatches = memoizeByIdentity(
+  ({ games, otherMatches }: WorldCup): WorldCupMatch[] => {
+    const knockoutMatches = games.flatMap(({ game, stage, sides }) =>
+      game
+        ? [
+            {
+              stage,
+              game: {
+                ...game,
+                home: fillPlaceholder(game.home, sides[0]),
+                away: fillPlaceholder(game.away, sides[1]),
+              },
+            },
+          ]
+        : [],
+    );
+    return [...otherMatches, ...knockoutMatches].sort((first, second) =>
+      compareByStart(first.game, second.game),
+    );
+  },
+);
+
+export interface WorldCupTeam extends Team {
+  groupName?: string;
+}
+
+/** Returns the edition's teams by name. */
+export const getWorldCupTeams = memoizeByIdentity((worldCup: WorldCup): WorldCupTeam[] => {
+  // Reversed, because the last entry is kept and only a group match names the group.
+  const teams = [...getMatches(worldCup)]
+    .reverse()
+    .flatMap(({ game, groupName }) =>
+      getKnownTeams(game).map((team) => ({ ...toTeam(team), groupName })),
+    );
+  return deduplicateBy(teams, ({ id }) => id).sort((first, second) =>
+    first.name.localeCompare(second.name, 'en'),
+  );
+});
+
+export function getTeamMatches(worldCup: WorldCup, teamId: string): WorldCupMatch[] {
+  return getMatches(worldCup).filter(({ game }) => findGameTeam(game, teamId));
+}
+
+/** Returns every match of the owner's World Cup teams once, in order of play. */
+export function getFollowedWorldCupGames(follows: readonly Follow[], feeds: FeedDataByKey): Game[] {
+  const worldCup = getFeedData(feeds, WORLD_CUP_KEY);
+  const teamIds = new Set(getFollowedTeamIds(follows, 'world-cup'));
+  if (!worldCup || teamIds.size === 0) return [];
+  return getMatches(worldCup)
+    .map(({ game }) => game)
+    .filter(({ home, away }) => teamIds.has(home.id) || teamIds.has(away.id));
+}
