@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   detail?: string;
+  detailLineCount?: number;
   icon?: IconName;
   /** Replaces `icon`, as a team badge does. */
   leading?: ReactNode;
@@ -28,6 +29,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   detail,
+  detailLineCount = 3,
   icon,
   leading,
   value,
@@ -49,7 +51,7 @@ export function ListRow({
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text variant="detail" color="textSecondary" numberOfLines={detailLineCount}>
             {detail}
           </Text>
         )}

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/ui/Screen';
-
-export default function HomeRoute(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

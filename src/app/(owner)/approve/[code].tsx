@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { ApproveScreen } from '@/components/displays/ApproveScreen';
 
-export default function ApproveRoute(): ReactElement {
-  return <Screen title="Approve">{null}</Screen>;
+export default function ApproveLinkRoute(): ReactElement {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <ApproveScreen key={code} linkedCode={code} />;
 }

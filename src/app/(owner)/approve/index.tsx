@@ -1,0 +1,1 @@
+export { ApproveScreen as default } from '@/components/displays/ApproveScreen';

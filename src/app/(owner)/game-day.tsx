@@ -1,0 +1,1 @@
+export { GameDayScreen as default } from '@/components/rotation/GameDayScreen';
