@@ -22,10 +22,19 @@ export function useDevices(): DevicesQuery {
   useEffect(
     () =>
       database.watchDevices({
-        next: (allDevices) => setDevices(allDevices.filter(({ revoked }) => !revoked).sort((first, second) => first.name.localeCompare(second.name))),
+        next: (allDevices) =>
+          setDevices(
+            allDevices
+              .filter(({ revoked }) => !revoked)
+              .sort((first, second) => first.name.localeCompare(second.name)),
+          ),
         error: () => setFailedAttempt(attempt),
       }),
     [database, attempt],
   );
-  return { devices, hasFailed: !devices && (!hasNetwork || failedAttempt === attempt), retry: () => setAttempt(attempt + 1) };
+  return {
+    devices,
+    hasFailed: !devices && (!hasNetwork || failedAttempt === attempt),
+    retry: () => setAttempt(attempt + 1),
+  };
 }

@@ -10,7 +10,8 @@ import { useIsVisible } from './useIsVisible';
 const watcherCounts = new Map<string, number>();
 
 function startWatching(database: AccountDatabase, deviceId: string): () => void {
-  const setWatching = (isWatching: boolean): void => void database.setWatching(deviceId, isWatching).catch(console.warn);
+  const setWatching = (isWatching: boolean): void =>
+    void database.setWatching(deviceId, isWatching).catch(console.warn);
   watcherCounts.set(deviceId, (watcherCounts.get(deviceId) ?? 0) + 1);
   setWatching(true);
   const timer = setInterval(() => setWatching(true), WATCH_RENEWAL_MS);
@@ -28,6 +29,9 @@ export function useDisplayReport(deviceId: string): DisplayReport | null {
   const isVisible = useIsVisible();
   const [report, setReport] = useState<DisplayReport | null>(null);
   useEffect(() => database.watchReport(deviceId, { next: setReport }), [database, deviceId]);
-  useEffect(() => (isVisible ? startWatching(database, deviceId) : undefined), [database, deviceId, isVisible]);
+  useEffect(
+    () => (isVisible ? startWatching(database, deviceId) : undefined),
+    [database, deviceId, isVisible],
+  );
   return report;
 }

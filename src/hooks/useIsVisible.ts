@@ -9,6 +9,9 @@ function subscribeToAppState(notify: () => void): () => void {
 
 /** True while this screen has focus and the app is not in the background. */
 export function useIsVisible(): boolean {
-  const isForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
   return useIsFocused() && isForeground;
 }

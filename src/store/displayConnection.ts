@@ -1,6 +1,16 @@
-import { type DisplayPreferences, displayPreferencesSchema, HEARTBEAT_INTERVAL_MS } from '@rafters/domain/account/devices';
+import {
+  type DisplayPreferences,
+  displayPreferencesSchema,
+  HEARTBEAT_INTERVAL_MS,
+} from '@rafters/domain/account/devices';
 import { getBackoffMs } from '@rafters/domain/feeds/cadence';
-import { type DisplayReport, getNewCommand, getRemainingWatchMs, type Remote, type RemoteAction } from '@rafters/domain/remote/remote';
+import {
+  type DisplayReport,
+  getNewCommand,
+  getRemainingWatchMs,
+  type Remote,
+  type RemoteAction,
+} from '@rafters/domain/remote/remote';
 import { createStore } from 'zustand';
 
 import { type Backend, getBackendFailure } from '@/services/backend';
@@ -13,7 +23,8 @@ export interface DisplayConnectionOptions {
   backend: Backend;
   database: AccountDatabase;
   deviceId: string;
-  onAccessEnded: (reason: 'revoked' | 'lapsed') => void;
+  /** The display was revoked, or the account's entitlement lapsed. */
+  onAccessEnded: () => void;
 }
 
 /** A paired display's link to its account: heartbeat, preferences and the owner's remote. */
@@ -74,7 +85,7 @@ export class DisplayConnection {
     });
     return database.watchDevice(deviceId, {
       next: (device) => {
-        if (!device || device.revoked) return onAccessEnded('revoked');
+        if (!device || device.revoked) return onAccessEnded();
         // Each heartbeat changes the document's `lastSeenAt`, which must not render the display.
         const preferences = displayPreferencesSchema.parse(device);
         if (JSON.stringify(preferences) === JSON.stringify(this.preferences.getState())) return;
@@ -105,7 +116,7 @@ export class DisplayConnection {
     const report = this.getUnsentReport();
     try {
       const { status, serverTime } = await this.options.backend.call('sendHeartbeat', { report });
-      if (status !== 'active' && this.isRunning) this.options.onAccessEnded(status);
+      if (status !== 'active' && this.isRunning) this.options.onAccessEnded();
       this.clockOffsetMs = serverTime - Date.now();
       this.sentReport = report ?? this.sentReport;
       this.failureCount = 0;
@@ -119,7 +130,13 @@ export class DisplayConnection {
     if (!this.isRunning) return;
 
     const successDelayMs = this.getUnsentReport() ? 0 : HEARTBEAT_INTERVAL_MS;
-    const delayMs = this.failureCount > 0 ? getBackoffMs(this.failureCount, HEARTBEAT_INTERVAL_MS) : successDelayMs;
-    this.heartbeatTimer = setTimeout(() => void this.sendHeartbeat(), Math.max(0, startedAt + delayMs - performance.now()));
+    const delayMs =
+      this.failureCount > 0
+        ? getBackoffMs(this.failureCount, HEARTBEAT_INTERVAL_MS)
+        : successDelayMs;
+    this.heartbeatTimer = setTimeout(
+      () => void this.sendHeartbeat(),
+      Math.max(0, startedAt + delayMs - performance.now()),
+    );
   }
 }

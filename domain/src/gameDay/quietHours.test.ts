@@ -21,7 +21,9 @@ test('a followed live game postpones quiet hours', () => {
 });
 
 test('the frame moves over time, by at most five units', () => {
-  const offsets = createRange(60).map((minute) => shiftLayout(TV_LAYOUT, minute * 60_000).margins.left - TV_LAYOUT.margins.left);
+  const offsets = createRange(60).map(
+    (minute) => shiftLayout(TV_LAYOUT, minute * 60_000).margins.left - TV_LAYOUT.margins.left,
+  );
 
   expect([Math.min(...offsets), Math.max(...offsets)]).toEqual([-5, 5]);
 });

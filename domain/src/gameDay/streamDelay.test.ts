@@ -1,4 +1,9 @@
-import { EMPTY_DELAY_BUFFER, type FeedVersions, getNextReleaseAt, updateDelayBuffer } from './streamDelay';
+import {
+  EMPTY_DELAY_BUFFER,
+  type FeedVersions,
+  getNextReleaseAt,
+  updateDelayBuffer,
+} from './streamDelay';
 
 const KEY = 'scoreboard/nfl';
 const DELAY_MS = 30_000;
@@ -8,11 +13,18 @@ function createVersion(data: unknown, fetchedAt: number, key = KEY): FeedVersion
 }
 
 test('with no delay a version is visible at once, whatever the clock reads', () => {
-  expect(updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('7-0', 1000), 0, 0).visible.data).toEqual({ [KEY]: '7-0' });
+  expect(
+    updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('7-0', 1000), 0, 0).visible.data,
+  ).toEqual({ [KEY]: '7-0' });
 });
 
 test('withholds even the first version until the delay has passed', () => {
-  const buffer = updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('7-0', 1000), DELAY_MS, 30_999);
+  const buffer = updateDelayBuffer(
+    EMPTY_DELAY_BUFFER,
+    createVersion('7-0', 1000),
+    DELAY_MS,
+    30_999,
+  );
 
   expect(buffer.visible.data).toEqual({});
   expect(getNextReleaseAt(buffer, DELAY_MS)).toBe(31_000);
@@ -37,11 +49,19 @@ test('turning the delay on keeps what is already visible', () => {
 });
 
 test('delays brackets', () => {
-  expect(updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('upset', 0, 'bracket/ncaab'), DELAY_MS, 0).visible.data).toEqual({});
+  expect(
+    updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('upset', 0, 'bracket/ncaab'), DELAY_MS, 0)
+      .visible.data,
+  ).toEqual({});
 });
 
 test('does not delay weather', () => {
-  const buffer = updateDelayBuffer(EMPTY_DELAY_BUFFER, createVersion('rain', 0, 'weather/02108'), DELAY_MS, 0);
+  const buffer = updateDelayBuffer(
+    EMPTY_DELAY_BUFFER,
+    createVersion('rain', 0, 'weather/02108'),
+    DELAY_MS,
+    0,
+  );
 
   expect(buffer.visible.data).toEqual({ 'weather/02108': 'rain' });
 });

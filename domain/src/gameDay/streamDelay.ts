@@ -35,8 +35,14 @@ function getReleaseAt({ key, arrival }: PendingVersion, delayMs: number): number
   return delayMs === 0 || UNDELAYED_KEY_PATTERN.test(key) ? -Infinity : arrival.fetchedAt + delayMs;
 }
 
-function findNewVersions({ visible, pending }: DelayBuffer, latest: FeedVersions): PendingVersion[] {
-  const newestData = { ...visible.data, ...Object.fromEntries(pending.map(({ key, data }) => [key, data])) };
+function findNewVersions(
+  { visible, pending }: DelayBuffer,
+  latest: FeedVersions,
+): PendingVersion[] {
+  const newestData = {
+    ...visible.data,
+    ...Object.fromEntries(pending.map(({ key, data }) => [key, data])),
+  };
   return Object.entries(latest.arrivals)
     .filter(([key]) => latest.data[key] !== newestData[key])
     .map(([key, arrival]) => ({ key, data: latest.data[key], arrival }));
@@ -46,13 +52,21 @@ function findNewVersions({ visible, pending }: DelayBuffer, latest: FeedVersions
  * Adds the new versions in `latest`, drops the feeds that it no longer has, and makes visible each
  * version fetched at least `delayMs` ago. `visible` keeps its identity when nothing is released.
  */
-export function updateDelayBuffer(buffer: DelayBuffer, latest: FeedVersions, delayMs: number, nowMs: number): DelayBuffer {
-  const versions = [...buffer.pending, ...findNewVersions(buffer, latest)].filter(({ key }) => key in latest.data);
+export function updateDelayBuffer(
+  buffer: DelayBuffer,
+  latest: FeedVersions,
+  delayMs: number,
+  nowMs: number,
+): DelayBuffer {
+  const versions = [...buffer.pending, ...findNewVersions(buffer, latest)].filter(
+    ({ key }) => key in latest.data,
+  );
   const released = versions.filter((version) => getReleaseAt(version, delayMs) <= nowMs);
   const pending = versions.filter((version) => getReleaseAt(version, delayMs) > nowMs);
   const visibleEntries = Object.entries(buffer.visible.arrivals);
   const keptEntries = visibleEntries.filter(([key]) => key in latest.data);
-  if (released.length === 0 && keptEntries.length === visibleEntries.length) return { visible: buffer.visible, pending };
+  if (released.length === 0 && keptEntries.length === visibleEntries.length)
+    return { visible: buffer.visible, pending };
 
   const data = Object.fromEntries(keptEntries.map(([key]) => [key, buffer.visible.data[key]]));
   const arrivals = Object.fromEntries(keptEntries);
@@ -60,7 +74,9 @@ export function updateDelayBuffer(buffer: DelayBuffer, latest: FeedVersions, del
     // Several versions are released together after a suspension, or when the delay is shortened.
     const hasSkippedVersion = data[version.key] !== buffer.visible.data[version.key];
     data[version.key] = version.data;
-    arrivals[version.key] = hasSkippedVersion ? { ...version.arrival, isContinuous: false } : version.arrival;
+    arrivals[version.key] = hasSkippedVersion
+      ? { ...version.arrival, isContinuous: false }
+      : version.arrival;
   }
   return { visible: { data, arrivals }, pending };
 }

@@ -17,11 +17,15 @@ test.each([
 test("the next start is a week away once today's has passed", () => {
   const nowMs = Date.parse('2027-01-15T22:01-05:00');
 
-  expect(getNextScheduleStart(FRIDAY_LATE, nowMs, TIME_ZONE)).toBe(Date.parse('2027-01-22T22:00-05:00'));
+  expect(getNextScheduleStart(FRIDAY_LATE, nowMs, TIME_ZONE)).toBe(
+    Date.parse('2027-01-22T22:00-05:00'),
+  );
 });
 
 test('the next start uses the offset in force on its day', () => {
   const sundayNoon = { weekdays: [0], startMinute: 12 * 60, endMinute: 13 * 60 };
 
-  expect(getNextScheduleStart(sundayNoon, Date.parse('2027-03-13T12:00-05:00'), TIME_ZONE)).toBe(Date.parse('2027-03-14T12:00-04:00'));
+  expect(getNextScheduleStart(sundayNoon, Date.parse('2027-03-13T12:00-05:00'), TIME_ZONE)).toBe(
+    Date.parse('2027-03-14T12:00-04:00'),
+  );
 });

@@ -1,6 +1,9 @@
 import { getNewCommand, getRemainingWatchMs, type Remote } from './remote';
 
-const PAUSE_REMOTE: Remote = { watchedAt: null, command: { id: 'one', type: 'pause', slideId: null, issuedAt: 1000 } };
+const PAUSE_REMOTE: Remote = {
+  watchedAt: null,
+  command: { id: 'one', type: 'pause', slideId: null, issuedAt: 1000 },
+};
 
 test('applies a fresh command', () => {
   expect(getNewCommand(null, PAUSE_REMOTE, 1200)?.type).toBe('pause');

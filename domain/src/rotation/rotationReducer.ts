@@ -22,7 +22,9 @@ export type RotationAction<Slide> =
   | { type: 'show'; slideId: string | null }
   | { type: 'next' | 'previous' | 'pause' | 'resume' };
 
-export function createRotationState<Slide extends RotationSlide>(slides: readonly Slide[]): RotationState<Slide> {
+export function createRotationState<Slide extends RotationSlide>(
+  slides: readonly Slide[],
+): RotationState<Slide> {
   return { slides, current: slides[0], cycle: 0, turn: 0, isPaused: false };
 }
 
@@ -30,7 +32,11 @@ function getCurrentIndex({ slides, current }: RotationState<RotationSlide>): num
   return slides.findIndex((slide) => slide.id === current?.id);
 }
 
-function startSlide<Slide extends RotationSlide>(state: RotationState<Slide>, current: Slide | undefined, cycle = state.cycle): RotationState<Slide> {
+function startSlide<Slide extends RotationSlide>(
+  state: RotationState<Slide>,
+  current: Slide | undefined,
+  cycle = state.cycle,
+): RotationState<Slide> {
   return { ...state, current, cycle, turn: state.turn + 1 };
 }
 
@@ -43,24 +49,42 @@ function startFirstEligible<Slide extends RotationSlide>(
   const nextSlide = remainingSlides.find((slide) => isEligible(slide, state.cycle));
   if (nextSlide) return startSlide(state, nextSlide);
   const cycle = state.current ? state.cycle + 1 : state.cycle;
-  return startSlide(state, state.slides.find((slide) => isEligible(slide, cycle)) ?? state.slides[0], cycle);
+  return startSlide(
+    state,
+    state.slides.find((slide) => isEligible(slide, cycle)) ?? state.slides[0],
+    cycle,
+  );
 }
 
-function advanceRotation<Slide extends RotationSlide>(state: RotationState<Slide>, priorityIds: readonly string[]): RotationState<Slide> {
-  const isEligible = priorityIds.length > 0 ? (slide: Slide): boolean => priorityIds.includes(slide.id) : isInCycle;
+function advanceRotation<Slide extends RotationSlide>(
+  state: RotationState<Slide>,
+  priorityIds: readonly string[],
+): RotationState<Slide> {
+  const isEligible =
+    priorityIds.length > 0 ? (slide: Slide): boolean => priorityIds.includes(slide.id) : isInCycle;
   return startFirstEligible(state, state.slides.slice(getCurrentIndex(state) + 1), isEligible);
 }
 
 /** The current slide is updated in place and keeps its timer. If it was removed, it leaves at once. */
-function replaceSlides<Slide extends RotationSlide>(state: RotationState<Slide>, slides: readonly Slide[]): RotationState<Slide> {
+function replaceSlides<Slide extends RotationSlide>(
+  state: RotationState<Slide>,
+  slides: readonly Slide[],
+): RotationState<Slide> {
   const current = slides.find((slide) => slide.id === state.current?.id);
   if (current || (slides.length === 0 && !state.current)) return { ...state, slides, current };
 
   const laterIds = new Set(state.slides.slice(getCurrentIndex(state) + 1).map((slide) => slide.id));
-  return startFirstEligible({ ...state, slides }, slides.filter((slide) => laterIds.has(slide.id)), isInCycle);
+  return startFirstEligible(
+    { ...state, slides },
+    slides.filter((slide) => laterIds.has(slide.id)),
+    isInCycle,
+  );
 }
 
-export function reduceRotation<Slide extends RotationSlide>(state: RotationState<Slide>, action: RotationAction<Slide>): RotationState<Slide> {
+export function reduceRotation<Slide extends RotationSlide>(
+  state: RotationState<Slide>,
+  action: RotationAction<Slide>,
+): RotationState<Slide> {
   switch (action.type) {
     case 'setSlides':
       return replaceSlides(state, action.slides);

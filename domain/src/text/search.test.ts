@@ -1,6 +1,9 @@
 import { createSearch } from './search';
 
-const search = createSearch(["St. John's Red Storm", 'San José State', 'Bodø/Glimt', 'Arkansas', 'Kansas', 'Texas A&M'], (name) => name);
+const search = createSearch(
+  ["St. John's Red Storm", 'San José State', 'Bodø/Glimt', 'Arkansas', 'Kansas', 'Texas A&M'],
+  (name) => name,
+);
 
 test.each([
   ['  SAN jose ', 'San José State'],

@@ -13,7 +13,11 @@ import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 
 /** Steps through the slides, resumes, or leaves: to Home for the owner, by signing out for a display. */
-export function PausedControls({ onCommand }: { onCommand: (action: RemoteAction) => void }): ReactElement {
+export function PausedControls({
+  onCommand,
+}: {
+  onCommand: (action: RemoteAction) => void;
+}): ReactElement {
   const { auth } = useServices();
   const isPaired = useAccount().session.deviceId !== null;
   const insets = useSafeAreaInsets();
@@ -22,11 +26,32 @@ export function PausedControls({ onCommand }: { onCommand: (action: RemoteAction
   return (
     <View style={[styles.host, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
       <View style={styles.bar}>
-        <IconButton icon="play-skip-back" label="Previous slide" size={20} onPress={() => sendCommand('previous')} />
-        <IconButton icon="play" label="Resume" hasTVPreferredFocus onPress={() => sendCommand('resume')} />
-        <IconButton icon="play-skip-forward" label="Next slide" size={20} onPress={() => sendCommand('next')} />
+        <IconButton
+          icon="play-skip-back"
+          label="Previous slide"
+          size={20}
+          onPress={() => sendCommand('previous')}
+        />
+        <IconButton
+          icon="play"
+          label="Resume"
+          hasTVPreferredFocus
+          onPress={() => sendCommand('resume')}
+        />
+        <IconButton
+          icon="play-skip-forward"
+          label="Next slide"
+          size={20}
+          onPress={() => sendCommand('next')}
+        />
         <View style={styles.divider} />
-        <Button label="Exit" icon="close" variant="plain" style={styles.exit} onPress={isPaired ? () => setIsConfirming(true) : navigateBack} />
+        <Button
+          label="Exit"
+          icon="close"
+          variant="plain"
+          style={styles.exit}
+          onPress={isPaired ? () => setIsConfirming(true) : navigateBack}
+        />
       </View>
       <Dialog
         isVisible={isConfirming}
@@ -42,8 +67,23 @@ export function PausedControls({ onCommand }: { onCommand: (action: RemoteAction
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: THEME_COLORS.dark.separator, backgroundColor: '#111111f2' },
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: THEME_COLORS.dark.separator,
+    backgroundColor: '#111111f2',
+  },
   divider: { width: 1, height: 24, backgroundColor: THEME_COLORS.dark.separator },
   exit: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill },
 });

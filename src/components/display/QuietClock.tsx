@@ -20,13 +20,20 @@ export function QuietClock(): ReactElement {
   const width = size * 3.6;
   const height = size * 1.4;
   const { x, y } = getClockPosition(clock.nowMs);
-  const position = { left: margins.left + x * (contentWidth - width), top: margins.top + y * (headerHeight + contentHeight - height) };
+  const position = {
+    left: margins.left + x * (contentWidth - width),
+    top: margins.top + y * (headerHeight + contentHeight - height),
+  };
   return (
     <FadeIn testID="quiet-clock">
       <Box style={styles.screen}>
         <Box style={[styles.clock, position, { width, height }]}>
-          <SlideText size={size} font="numeral" customColor={DIM_TEXT_COLOR} fitWidth={width}>{formatTime(clock.nowMs, clock)}</SlideText>
-          <SlideText size={size / 5} font="light" customColor={DIM_TEXT_COLOR}>{getWallClock(clock.nowMs, clock.timeZone).format('dddd, MMMM D')}</SlideText>
+          <SlideText size={size} font="numeral" customColor={DIM_TEXT_COLOR} fitWidth={width}>
+            {formatTime(clock.nowMs, clock)}
+          </SlideText>
+          <SlideText size={size / 5} font="light" customColor={DIM_TEXT_COLOR}>
+            {getWallClock(clock.nowMs, clock.timeZone).format('dddd, MMMM D')}
+          </SlideText>
         </Box>
       </Box>
     </FadeIn>

@@ -18,11 +18,20 @@ interface RotationViewProps {
 }
 
 /** The current slide with its hold timer and progress bar. */
-export function RotationView({ rotation, priorityIds = [], isSuspended = false }: RotationViewProps): ReactElement | null {
+export function RotationView({
+  rotation,
+  priorityIds = [],
+  isSuspended = false,
+}: RotationViewProps): ReactElement | null {
   const { current, turn, isPaused, dispatch, skipFailedSlide } = rotation;
   const holdMs = useAccountContent().rotation.holdSeconds * SECOND_MS;
   const isRunning = useIsVisible() && current !== undefined && !isPaused && !isSuspended;
-  useHoldTimer({ turn, holdMs, isRunning, onElapsed: () => dispatch({ type: 'advance', priorityIds }) });
+  useHoldTimer({
+    turn,
+    holdMs,
+    isRunning,
+    onElapsed: () => dispatch({ type: 'advance', priorityIds }),
+  });
 
   if (!current) return null;
   return (

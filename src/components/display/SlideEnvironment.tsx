@@ -5,7 +5,13 @@ import { SlideClockContext, SlideLayoutContext } from '@/components/slides/share
 import { useClock } from '@/hooks/useClock';
 
 /** Provides the layout and the owner's clock to the slides in `children`. */
-export function SlideEnvironment({ layout, children }: { layout: SlideLayout; children: ReactNode }): ReactElement {
+export function SlideEnvironment({
+  layout,
+  children,
+}: {
+  layout: SlideLayout;
+  children: ReactNode;
+}): ReactElement {
   return (
     <SlideLayoutContext value={layout}>
       <SlideClockContext value={useClock()}>{children}</SlideClockContext>

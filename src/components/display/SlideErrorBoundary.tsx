@@ -13,10 +13,16 @@ interface SlideErrorBoundaryState {
 }
 
 /** Logs a slide that throws and draws nothing for it, until it is given new data. */
-export class SlideErrorBoundary extends Component<SlideErrorBoundaryProps, SlideErrorBoundaryState> {
+export class SlideErrorBoundary extends Component<
+  SlideErrorBoundaryProps,
+  SlideErrorBoundaryState
+> {
   override state: SlideErrorBoundaryState = { hasFailed: false };
 
-  static getDerivedStateFromProps({ slide }: SlideErrorBoundaryProps, state: SlideErrorBoundaryState): SlideErrorBoundaryState | null {
+  static getDerivedStateFromProps(
+    { slide }: SlideErrorBoundaryProps,
+    state: SlideErrorBoundaryState,
+  ): SlideErrorBoundaryState | null {
     return slide === state.slide ? null : { slide, hasFailed: false };
   }
 

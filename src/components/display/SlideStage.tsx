@@ -20,7 +20,10 @@ const MemoizedSlideView = memo(SlideView);
 function SlideWithStatus({ slide, isPaused, onError }: SlideStageProps): ReactElement {
   const isDelayed = useIsDelayed(slide.feedKeys);
   const isOffline = useConnectionStore(selectIsOffline);
-  const status = useMemo(() => ({ isPaused, isDelayed, isOffline }), [isPaused, isDelayed, isOffline]);
+  const status = useMemo(
+    () => ({ isPaused, isDelayed, isOffline }),
+    [isPaused, isDelayed, isOffline],
+  );
   return (
     <SlideErrorBoundary slide={slide} onError={onError}>
       <DisplayStatusContext value={status}>
@@ -34,13 +37,19 @@ function SlideWithStatus({ slide, isPaused, onError }: SlideStageProps): ReactEl
 export function SlideStage({ slide, ...props }: SlideStageProps): ReactElement {
   const [layers, setLayers] = useState<{ current: Slide; outgoing?: Slide }>({ current: slide });
   if (layers.current !== slide) {
-    setLayers({ current: slide, outgoing: layers.current.id === slide.id ? layers.outgoing : layers.current });
+    setLayers({
+      current: slide,
+      outgoing: layers.current.id === slide.id ? layers.outgoing : layers.current,
+    });
   }
 
   const { current, outgoing } = layers;
   useEffect(() => {
     if (!outgoing) return;
-    const timer = setTimeout(() => setLayers((previous) => ({ current: previous.current })), FADE_DURATION_MS);
+    const timer = setTimeout(
+      () => setLayers((previous) => ({ current: previous.current })),
+      FADE_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [outgoing]);
 

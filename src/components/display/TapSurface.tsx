@@ -6,7 +6,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 export function TapSurface({ label, onTap }: { label: string; onTap: () => void }): ReactElement {
   // A tap gesture never receives a remote's buttons; a focused Pressable does.
   if (Platform.isTV) {
-    return <Pressable role="button" aria-label={label} hasTVPreferredFocus onPress={onTap} style={StyleSheet.absoluteFill} />;
+    return (
+      <Pressable
+        role="button"
+        aria-label={label}
+        hasTVPreferredFocus
+        onPress={onTap}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
 
   const tap = Gesture.Tap()
@@ -16,7 +24,14 @@ export function TapSurface({ label, onTap }: { label: string; onTap: () => void 
     .onEnd((_event, isSuccessful) => isSuccessful && onTap());
   return (
     <GestureDetector gesture={tap}>
-      <View accessible role="button" aria-label={label} accessibilityActions={[{ name: 'activate' }]} onAccessibilityAction={onTap} style={StyleSheet.absoluteFill} />
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onTap}
+        style={StyleSheet.absoluteFill}
+      />
     </GestureDetector>
   );
 }

@@ -51,7 +51,16 @@ export function ApproveScreen({ linkedCode }: { linkedCode?: string }): ReactEle
   });
 
   return (
-    <Screen title="Add a display" footer={<Button label="Approve" isBusy={formState.isSubmitting} onPress={() => void approveCode()} />}>
+    <Screen
+      title="Add a display"
+      footer={
+        <Button
+          label="Approve"
+          isBusy={formState.isSubmitting}
+          onPress={() => void approveCode()}
+        />
+      }
+    >
       <Text color="textSecondary">
         {linkedCode
           ? 'Check that this code is on a screen in front of you. Approving it signs that screen in to your account.'
@@ -72,10 +81,22 @@ export function ApproveScreen({ linkedCode }: { linkedCode?: string }): ReactEle
         style={styles.code}
       />
       <View style={styles.nameGroup}>
-        <FormTextField control={control} name="name" label="Display name" placeholder="Where is it?" autoCapitalize="words" enterKeyHint="done" onSubmitEditing={() => void approveCode()} />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Display name"
+          placeholder="Where is it?"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={() => void approveCode()}
+        />
         <View style={styles.suggestions}>
           {SUGGESTED_NAMES.map((name) => (
-            <Touchable key={name} style={[styles.suggestion, { borderColor: colors.separator }]} onPress={() => setValue('name', name, { shouldValidate: true })}>
+            <Touchable
+              key={name}
+              style={[styles.suggestion, { borderColor: colors.separator }]}
+              onPress={() => setValue('name', name, { shouldValidate: true })}
+            >
               <Text>{name}</Text>
             </Touchable>
           ))}
@@ -86,8 +107,20 @@ export function ApproveScreen({ linkedCode }: { linkedCode?: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  code: { ...FONT_STYLES.numeralBold, minHeight: 76, fontSize: 40, letterSpacing: 6, textAlign: 'center' },
+  code: {
+    ...FONT_STYLES.numeralBold,
+    minHeight: 76,
+    fontSize: 40,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
   nameGroup: { gap: SPACING.md },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  suggestion: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill, borderWidth: 1 },
+  suggestion: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
 });

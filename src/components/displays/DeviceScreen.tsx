@@ -19,7 +19,12 @@ export function DeviceScreen({ device }: { device: Device }): ReactElement {
   const settings = (
     <Section>
       <RenameDeviceRow device={device} />
-      <ListRow title="Content and timing" detail="Slide kinds, stream delay and quiet hours" icon="options-outline" onPress={() => router.push(`/devices/${device.id}/settings`)} />
+      <ListRow
+        title="Content and timing"
+        detail="Slide kinds, stream delay and quiet hours"
+        icon="options-outline"
+        onPress={() => router.push(`/devices/${device.id}/settings`)}
+      />
       <RevokeDeviceRow device={device} />
     </Section>
   );
@@ -30,7 +35,11 @@ export function DeviceScreen({ device }: { device: Device }): ReactElement {
       ) : (
         <>
           <Card>
-            <EmptyState icon="cloud-offline-outline" title={formatDeviceStatus(device, clock)} message="Turn it on and open Rafters, and you can control it from here." />
+            <EmptyState
+              icon="cloud-offline-outline"
+              title={formatDeviceStatus(device, clock)}
+              message="Turn it on and open Rafters, and you can control it from here."
+            />
           </Card>
           {settings}
         </>

@@ -5,5 +5,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { DevicesQuery } from '@/hooks/useDevices';
 
 export function DevicesPlaceholder({ query }: { query: DevicesQuery }): ReactElement {
-  return query.hasFailed ? <ErrorState subject="your displays" onRetry={query.retry} /> : <Skeleton count={3} height={64} />;
+  return query.hasFailed ? (
+    <ErrorState subject="your displays" onRetry={query.retry} />
+  ) : (
+    <Skeleton count={3} height={64} />
+  );
 }

@@ -30,15 +30,26 @@ export function DisplaysScreen(): ReactElement {
   const previewedDevice = devices?.find((device) => isDeviceOnline(device, nowMs));
   const otherDevices = devices?.filter((device) => device !== previewedDevice) ?? [];
   return (
-    <Screen title="Displays" footer={<Button label="Add a display" icon="add" onPress={() => router.push('/approve')} />}>
+    <Screen
+      title="Displays"
+      footer={<Button label="Add a display" icon="add" onPress={() => router.push('/approve')} />}
+    >
       {!devices && <DevicesPlaceholder query={query} />}
       {devices?.length === 0 && (
-        <EmptyState icon="tv-outline" title="No displays yet" message="Open Rafters on a TV, tablet or spare phone. It shows a code for you to scan or enter here." />
+        <EmptyState
+          icon="tv-outline"
+          title="No displays yet"
+          message="Open Rafters on a TV, tablet or spare phone. It shows a code for you to scan or enter here."
+        />
       )}
       {devices && devices.length > 0 && (
         <View style={styles.list}>
-          {previewedDevice && <DeviceCard key={previewedDevice.id} device={previewedDevice} hasPreview />}
-          {otherDevices.map((device) => <DeviceCard key={device.id} device={device} />)}
+          {previewedDevice && (
+            <DeviceCard key={previewedDevice.id} device={previewedDevice} hasPreview />
+          )}
+          {otherDevices.map((device) => (
+            <DeviceCard key={device.id} device={device} />
+          ))}
         </View>
       )}
     </Screen>
@@ -49,13 +60,22 @@ function DevicePreview({ device }: { device: Device }): ReactElement {
   return <NowShowing device={device} report={useDisplayReport(device.id)} />;
 }
 
-function DeviceCard({ device, hasPreview = false }: { device: Device; hasPreview?: boolean }): ReactElement {
+function DeviceCard({
+  device,
+  hasPreview = false,
+}: {
+  device: Device;
+  hasPreview?: boolean;
+}): ReactElement {
   const colors = useThemeColors();
   const clock = useClock();
   const isOnline = isDeviceOnline(device, clock.nowMs);
   const status = formatDeviceStatus(device, clock);
   return (
-    <Touchable aria-label={`${device.name}, ${status}`} onPress={() => router.push(`/devices/${device.id}`)}>
+    <Touchable
+      aria-label={`${device.name}, ${status}`}
+      onPress={() => router.push(`/devices/${device.id}`)}
+    >
       <Card style={styles.card}>
         {hasPreview && <DevicePreview device={device} />}
         <View style={styles.row}>

@@ -15,13 +15,24 @@ function createTitleSlide(text: string, title: string): Slide {
 }
 
 /** Draws the slide that `device` reports, from this phone's own copy of the feeds. */
-export function NowShowing({ device, report }: { device: Device; report: DisplayReport | null }): ReactElement {
+export function NowShowing({
+  device,
+  report,
+}: {
+  device: Device;
+  report: DisplayReport | null;
+}): ReactElement {
   const { slides } = useSlides(TV_LAYOUT, device);
-  const label = report?.slides.find(({ id }) => id === report.slideId)?.label ?? (report ? 'No slide right now' : 'Connecting…');
+  const label =
+    report?.slides.find(({ id }) => id === report.slideId)?.label ??
+    (report ? 'No slide right now' : 'Connecting…');
   const titleSlide = useMemo(() => createTitleSlide(label, device.name), [label, device.name]);
   return (
     <SlidePreview label={`Now showing: ${label}`}>
-      <SlideStage slide={slides.find(({ id }) => id === report?.slideId) ?? titleSlide} isPaused={report?.isPaused ?? false} />
+      <SlideStage
+        slide={slides.find(({ id }) => id === report?.slideId) ?? titleSlide}
+        isPaused={report?.isPaused ?? false}
+      />
     </SlidePreview>
   );
 }

@@ -17,7 +17,13 @@ import { playHaptic } from '@/services/haptics';
 import { NowShowing } from './NowShowing';
 
 /** The live picture and the transport buttons, then `children`, then the display's slides. */
-export function RemoteControl({ device, children }: { device: Device; children: ReactNode }): ReactElement {
+export function RemoteControl({
+  device,
+  children,
+}: {
+  device: Device;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const write = useAccountWriter();
   const report = useDisplayReport(device.id);
@@ -32,9 +38,26 @@ export function RemoteControl({ device, children }: { device: Device; children: 
     <>
       <NowShowing device={device} report={report} />
       <View style={styles.transport}>
-        <IconButton icon="play-skip-back" label="Previous slide" style={styles.sideButton} onPress={() => sendCommand('previous')} />
-        <IconButton icon={isPaused ? 'play' : 'pause'} label={isPaused ? 'Resume' : 'Pause'} size={30} color="textInverse" style={styles.mainButton} onPress={() => sendCommand(isPaused ? 'resume' : 'pause')} />
-        <IconButton icon="play-skip-forward" label="Next slide" style={styles.sideButton} onPress={() => sendCommand('next')} />
+        <IconButton
+          icon="play-skip-back"
+          label="Previous slide"
+          style={styles.sideButton}
+          onPress={() => sendCommand('previous')}
+        />
+        <IconButton
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume' : 'Pause'}
+          size={30}
+          color="textInverse"
+          style={styles.mainButton}
+          onPress={() => sendCommand(isPaused ? 'resume' : 'pause')}
+        />
+        <IconButton
+          icon="play-skip-forward"
+          label="Next slide"
+          style={styles.sideButton}
+          onPress={() => sendCommand('next')}
+        />
       </View>
       {children}
       {report && report.slides.length > 0 && (
@@ -58,7 +81,12 @@ export function RemoteControl({ device, children }: { device: Device; children: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
+  transport: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+  },
   sideButton: { width: 56, height: 56, backgroundColor: colors.surface },
   mainButton: { width: 68, height: 68, backgroundColor: colors.text },
 }));

@@ -14,12 +14,16 @@ const renameSchema = z.object({ name: deviceNameSchema });
 export function RenameDeviceRow({ device }: { device: Device }): ReactElement {
   const write = useAccountWriter();
   const [isOpen, setIsOpen] = useState(false);
-  const { control, formState, handleSubmit, reset, setError } = useForm({ resolver: zodResolver(renameSchema), defaultValues: { name: device.name } });
+  const { control, formState, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(renameSchema),
+    defaultValues: { name: device.name },
+  });
 
   const saveName = handleSubmit(async (changes) => {
     if (await write((database) => database.saveDevice(device.id, changes))) setIsOpen(false);
     // The dialog covers the writer's own toast.
-    else setError('name', { message: 'The name wasn’t saved. Check your connection and try again.' });
+    else
+      setError('name', { message: 'The name wasn’t saved. Check your connection and try again.' });
   });
 
   return (
@@ -33,8 +37,23 @@ export function RenameDeviceRow({ device }: { device: Device }): ReactElement {
           setIsOpen(true);
         }}
       />
-      <Dialog isVisible={isOpen} title="Rename this display" confirmLabel="Save" isBusy={formState.isSubmitting} onConfirm={() => void saveName()} onCancel={() => setIsOpen(false)}>
-        <FormTextField control={control} name="name" label="Display name" autoFocus autoCapitalize="words" enterKeyHint="done" onSubmitEditing={() => void saveName()} />
+      <Dialog
+        isVisible={isOpen}
+        title="Rename this display"
+        confirmLabel="Save"
+        isBusy={formState.isSubmitting}
+        onConfirm={() => void saveName()}
+        onCancel={() => setIsOpen(false)}
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          label="Display name"
+          autoFocus
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={() => void saveName()}
+        />
       </Dialog>
     </>
   );

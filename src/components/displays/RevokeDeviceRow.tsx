@@ -18,14 +18,23 @@ export function RevokeDeviceRow({ device }: { device: Device }): ReactElement {
       showToast({ message: `${device.name} is signed out` });
       router.dismissTo('/displays');
     } catch {
-      showToast({ message: `${device.name} wasn’t signed out. Check your connection and try again.`, isError: true });
+      showToast({
+        message: `${device.name} wasn’t signed out. Check your connection and try again.`,
+        isError: true,
+      });
     }
     setStep('idle');
   }
 
   return (
     <>
-      <ListRow title="Sign out this display" icon="log-out-outline" isDestructive hasChevron={false} onPress={() => setStep('confirming')} />
+      <ListRow
+        title="Sign out this display"
+        icon="log-out-outline"
+        isDestructive
+        hasChevron={false}
+        onPress={() => setStep('confirming')}
+      />
       <Dialog
         isVisible={step !== 'idle'}
         title={`Sign out ${device.name}?`}

@@ -23,7 +23,10 @@ import { RotationPreview } from './RotationPreview';
 export function HomeScreen(): ReactElement {
   const nowMs = useNowMs();
   const tournament = useFeedStore((state) => getFeedData(state.data, TOURNAMENT_KEY));
-  const summaries = getContentSummaries(useAccountContent(), tournament ? getPickYear(tournament, nowMs) : new Date(nowMs).getFullYear());
+  const summaries = getContentSummaries(
+    useAccountContent(),
+    tournament ? getPickYear(tournament, nowMs) : new Date(nowMs).getFullYear(),
+  );
   const hasContent = summaries.some(({ labels }) => labels.length > 0);
   return (
     <Screen title={<Logo size={22} />} testID="home-screen">
@@ -49,9 +52,18 @@ export function HomeScreen(): ReactElement {
 function FirstTeamPrompt(): ReactElement {
   return (
     <Card>
-      <EmptyState icon={SLIDE_KIND_ICONS.games} title="Add your first team" message="Pick who you root for, and their games show up on every screen you connect.">
+      <EmptyState
+        icon={SLIDE_KIND_ICONS.games}
+        title="Add your first team"
+        message="Pick who you root for, and their games show up on every screen you connect."
+      >
         <Button label="Choose a team" icon="add" onPress={() => router.push('/teams')} />
-        <Button label="Play here" icon="play" variant="plain" onPress={() => router.push('/display')} />
+        <Button
+          label="Play here"
+          icon="play"
+          variant="plain"
+          onPress={() => router.push('/display')}
+        />
       </EmptyState>
     </Card>
   );

@@ -21,28 +21,41 @@ import { useDevices } from '@/hooks/useDevices';
 
 function formatOnlineDevices([firstDevice, ...otherDevices]: Device[]): string | undefined {
   if (!firstDevice) return undefined;
-  return otherDevices.length === 0 ? `On ${firstDevice.name}` : `On ${otherDevices.length + 1} displays`;
+  return otherDevices.length === 0
+    ? `On ${firstDevice.name}`
+    : `On ${otherDevices.length + 1} displays`;
 }
 
 /** The account's real rotation in miniature, with where it is showing and how long a cycle takes. */
 export function RotationPreview(): ReactElement {
   const { slides, context, isLoading } = useSlides(TV_LAYOUT);
   const rotation = useRotation(slides);
-  const onlineDevices = (useDevices().devices ?? []).filter((device) => isDeviceOnline(device, context.nowMs));
+  const onlineDevices = (useDevices().devices ?? []).filter((device) =>
+    isDeviceOnline(device, context.nowMs),
+  );
   const slideCount = slides.filter((slide) => isInCycle(slide, 0)).length;
   const cycleText = `${formatCount(slideCount, 'slide')}, ${formatDuration(slideCount * context.content.rotation.holdSeconds)}`;
 
   return (
     <View style={styles.preview}>
       <SlidePreview label="Live preview of your rotation">
-        {rotation.current ? <RotationView rotation={rotation} /> : <DisplayNotice kind={isLoading ? 'loading' : 'noData'} />}
+        {rotation.current ? (
+          <RotationView rotation={rotation} />
+        ) : (
+          <DisplayNotice kind={isLoading ? 'loading' : 'noData'} />
+        )}
       </SlidePreview>
       <View style={styles.caption}>
         {onlineDevices.length > 0 && <StatusDot />}
         <Text color="textSecondary" numberOfLines={2} style={styles.summary}>
           {joinDetails(formatOnlineDevices(onlineDevices), slideCount > 0 && cycleText)}
         </Text>
-        <Button label="Play here" icon="play" variant="plain" onPress={() => router.push('/display')} />
+        <Button
+          label="Play here"
+          icon="play"
+          variant="plain"
+          onPress={() => router.push('/display')}
+        />
       </View>
     </View>
   );

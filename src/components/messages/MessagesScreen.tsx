@@ -22,11 +22,22 @@ import { formatMessageStatus } from './formatSchedule';
 export function MessagesScreen(): ReactElement {
   const { messages } = useAccountContent();
   return (
-    <Screen title="Messages" footer={<Button label="New message" icon="add" onPress={() => router.push('/message/new')} />}>
+    <Screen
+      title="Messages"
+      footer={<Button label="New message" icon="add" onPress={() => router.push('/message/new')} />}
+    >
       {messages.length === 0 ? (
-        <EmptyState icon={SLIDE_KIND_ICONS.messages} title="No messages yet" message="Put a welcome, a birthday wish or tonight’s special on every display, full screen." />
+        <EmptyState
+          icon={SLIDE_KIND_ICONS.messages}
+          title="No messages yet"
+          message="Put a welcome, a birthday wish or tonight’s special on every display, full screen."
+        />
       ) : (
-        <Section>{messages.map((message) => <MessageRow key={message.id} message={message} />)}</Section>
+        <Section>
+          {messages.map((message) => (
+            <MessageRow key={message.id} message={message} />
+          ))}
+        </Section>
       )}
     </Screen>
   );
@@ -44,15 +55,35 @@ function MessageRow({ message }: { message: Message }): ReactElement {
       leading={
         <View aria-hidden style={styles.swatch}>
           <Gradient colors={colors.backdrop} direction="downRight" />
-          <Text variant="button" allowFontScaling={false} style={{ color: colors.text }}>Aa</Text>
+          <Text variant="button" allowFontScaling={false} style={{ color: colors.text }}>
+            Aa
+          </Text>
         </View>
       }
       onPress={() => router.push(`/message/${message.id}`)}
-      action={<Switch label={`Show ${title}`} isOn={message.active} onChange={(active) => void write((database) => database.saveMessage({ ...message, active }))} />}
+      action={
+        <Switch
+          label={`Show ${title}`}
+          isOn={message.active}
+          onChange={(active) =>
+            void write((database) => database.saveMessage({ ...message, active }))
+          }
+        />
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 56, height: 40, marginVertical: 8, borderRadius: 6, borderWidth: 1, borderColor: '#88888866', overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  swatch: {
+    width: 56,
+    height: 40,
+    marginVertical: 8,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: '#88888866',
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

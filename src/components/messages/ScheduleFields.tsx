@@ -12,7 +12,11 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { formatNextShowing, WEEKDAY_NAMES } from './formatSchedule';
 
-const WEEKDAY_EVENINGS: MessageSchedule = { weekdays: [1, 2, 3, 4, 5], startMinute: 16 * 60, endMinute: 19 * 60 };
+const WEEKDAY_EVENINGS: MessageSchedule = {
+  weekdays: [1, 2, 3, 4, 5],
+  startMinute: 16 * 60,
+  endMinute: 19 * 60,
+};
 
 interface ScheduleFieldsProps {
   schedule: MessageSchedule | null;
@@ -26,18 +30,40 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
     <>
       <SwitchRow
         title="Only at certain times"
-        detail={schedule ? formatNextShowing(schedule, clock) : 'For a happy hour or a weekly reminder'}
+        detail={
+          schedule ? formatNextShowing(schedule, clock) : 'For a happy hour or a weekly reminder'
+        }
         isOn={schedule !== null}
         onChange={(isOn) => onChange(isOn ? WEEKDAY_EVENINGS : null)}
       />
-      {schedule && <WeekdayToggles weekdays={schedule.weekdays} onChange={(weekdays) => onChange({ ...schedule, weekdays })} />}
-      {error !== undefined && <Text role="alert" color="negative">{error}</Text>}
-      {schedule && <TimeRangeFields range={schedule} onChange={(range) => onChange({ ...schedule, ...range })} />}
+      {schedule && (
+        <WeekdayToggles
+          weekdays={schedule.weekdays}
+          onChange={(weekdays) => onChange({ ...schedule, weekdays })}
+        />
+      )}
+      {error !== undefined && (
+        <Text role="alert" color="negative">
+          {error}
+        </Text>
+      )}
+      {schedule && (
+        <TimeRangeFields
+          range={schedule}
+          onChange={(range) => onChange({ ...schedule, ...range })}
+        />
+      )}
     </>
   );
 }
 
-function WeekdayToggles({ weekdays, onChange }: { weekdays: number[]; onChange: (weekdays: number[]) => void }): ReactElement {
+function WeekdayToggles({
+  weekdays,
+  onChange,
+}: {
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.week}>
@@ -50,9 +76,17 @@ function WeekdayToggles({ weekdays, onChange }: { weekdays: number[]; onChange: 
             aria-label={name}
             aria-checked={isChosen}
             style={[styles.day, isChosen && styles.chosenDay]}
-            onPress={() => onChange(isChosen ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday].sort())}
+            onPress={() =>
+              onChange(
+                isChosen
+                  ? weekdays.filter((other) => other !== weekday)
+                  : [...weekdays, weekday].sort(),
+              )
+            }
           >
-            <Text color={isChosen ? 'textInverse' : 'text'} maxFontSizeMultiplier={1.3}>{name.slice(0, 3)}</Text>
+            <Text color={isChosen ? 'textInverse' : 'text'} maxFontSizeMultiplier={1.3}>
+              {name.slice(0, 3)}
+            </Text>
           </Touchable>
         );
       })}
@@ -62,6 +96,13 @@ function WeekdayToggles({ weekdays, onChange }: { weekdays: number[]; onChange: 
 
 const useStyles = createThemedStyles((colors) => ({
   week: { flexDirection: 'row', gap: 3 },
-  day: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  day: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   chosenDay: { backgroundColor: colors.text },
 }));

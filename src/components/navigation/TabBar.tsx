@@ -10,8 +10,18 @@ import { createThemedStyles, useThemeColors } from '@/hooks/useTheme';
 
 export const TABS: { name: string; label: string; icon: IconName; activeIcon: IconName }[] = [
   { name: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
-  { name: 'rotation', label: 'Rotation', icon: 'material:view-carousel-outline', activeIcon: 'material:view-carousel' },
-  { name: 'messages', label: 'Messages', icon: 'chatbox-ellipses-outline', activeIcon: 'chatbox-ellipses' },
+  {
+    name: 'rotation',
+    label: 'Rotation',
+    icon: 'material:view-carousel-outline',
+    activeIcon: 'material:view-carousel',
+  },
+  {
+    name: 'messages',
+    label: 'Messages',
+    icon: 'chatbox-ellipses-outline',
+    activeIcon: 'chatbox-ellipses',
+  },
   { name: 'displays', label: 'Displays', icon: 'tv-outline', activeIcon: 'tv' },
   { name: 'account', label: 'Account', icon: 'person-outline', activeIcon: 'person' },
 ];
@@ -26,9 +36,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isActive = state.routes[state.index]?.name === name;
           const color = isActive ? 'text' : 'textMuted';
           return (
-            <Touchable key={name} role="tab" aria-label={label} aria-selected={isActive} style={styles.tab} onPress={() => navigation.navigate(name)}>
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
               <Icon name={isActive ? activeIcon : icon} size={24} color={colors[color]} />
-              <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>{label}</Text>
+              <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+                {label}
+              </Text>
             </Touchable>
           );
         })}
@@ -38,7 +57,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { alignItems: 'center', backgroundColor: colors.background, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.surfaceRaised },
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.background,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.surfaceRaised,
+  },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 3 },
 }));

@@ -62,7 +62,15 @@ export function RotationScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View style={styles.sections}>
-            <SliderCard label="Each slide shows for" value={holdSeconds} min={MIN_HOLD_SECONDS} max={MAX_HOLD_SECONDS} step={1} formatValue={(seconds) => `${seconds} s`} onChange={(seconds) => saveRotation({ holdSeconds: seconds })} />
+            <SliderCard
+              label="Each slide shows for"
+              value={holdSeconds}
+              min={MIN_HOLD_SECONDS}
+              max={MAX_HOLD_SECONDS}
+              step={1}
+              formatValue={(seconds) => `${seconds} s`}
+              onChange={(seconds) => saveRotation({ holdSeconds: seconds })}
+            />
             <Section title="Slide order" hint="Drag, or tap to move" />
           </View>
         }
@@ -78,11 +86,26 @@ function RotationFooter(): ReactElement {
   return (
     <View style={[styles.sections, styles.footer]}>
       <Section title="Time">
-        <ListRow title="Time zone" value={formatTimeZone(profile.timeZone)} onPress={() => router.push('/time-zone')} />
-        <SwitchRow title="24-hour clock" isOn={profile.clock24h} onChange={(clock24h) => void write((database) => database.saveProfile({ ...profile, clock24h }))} />
+        <ListRow
+          title="Time zone"
+          value={formatTimeZone(profile.timeZone)}
+          onPress={() => router.push('/time-zone')}
+        />
+        <SwitchRow
+          title="24-hour clock"
+          isOn={profile.clock24h}
+          onChange={(clock24h) =>
+            void write((database) => database.saveProfile({ ...profile, clock24h }))
+          }
+        />
       </Section>
       <Section title="More">
-        <ListRow title="Game day" detail="Stay on your live game, score alerts, odds" icon="flash-outline" onPress={() => router.push('/game-day')} />
+        <ListRow
+          title="Game day"
+          detail="Stay on your live game, score alerts, odds"
+          icon="flash-outline"
+          onPress={() => router.push('/game-day')}
+        />
       </Section>
     </View>
   );

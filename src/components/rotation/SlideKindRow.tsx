@@ -24,7 +24,17 @@ interface SlideKindRowProps {
   onDragStart: () => void;
 }
 
-export function SlideKindRow({ kind, slideCount, isFirst, isLast, isSelected, isDragging, onPress, onMove, onDragStart }: SlideKindRowProps): ReactElement {
+export function SlideKindRow({
+  kind,
+  slideCount,
+  isFirst,
+  isLast,
+  isSelected,
+  isDragging,
+  onPress,
+  onMove,
+  onDragStart,
+}: SlideKindRowProps): ReactElement {
   const styles = useStyles();
   const label = SLIDE_KIND_LABELS[kind];
   return (
@@ -40,9 +50,31 @@ export function SlideKindRow({ kind, slideCount, isFirst, isLast, isSelected, is
         onPress={onPress}
         action={
           <>
-            {isSelected && <IconButton icon="arrow-up" label={`Move ${label} up`} size={20} disabled={isFirst} onPress={() => onMove(-1)} />}
-            {isSelected && <IconButton icon="arrow-down" label={`Move ${label} down`} size={20} disabled={isLast} onPress={() => onMove(1)} />}
-            <IconButton icon="reorder-two-outline" label={`Drag ${label}`} color="textSecondary" onPressIn={onDragStart} style={styles.handle} />
+            {isSelected && (
+              <IconButton
+                icon="arrow-up"
+                label={`Move ${label} up`}
+                size={20}
+                disabled={isFirst}
+                onPress={() => onMove(-1)}
+              />
+            )}
+            {isSelected && (
+              <IconButton
+                icon="arrow-down"
+                label={`Move ${label} down`}
+                size={20}
+                disabled={isLast}
+                onPress={() => onMove(1)}
+              />
+            )}
+            <IconButton
+              icon="reorder-two-outline"
+              label={`Drag ${label}`}
+              color="textSecondary"
+              onPressIn={onDragStart}
+              style={styles.handle}
+            />
           </>
         }
       />

@@ -16,13 +16,20 @@ import { useAccountWriter } from '@/hooks/useAccountWriter';
 import { useClock } from '@/hooks/useClock';
 import { getDeviceProfile } from '@/store/contentStore';
 
-import { findTimeZone, getTimeZoneSearchText, listTimeZones, type TimeZoneOption } from './timeZones';
+import {
+  findTimeZone,
+  getTimeZoneSearchText,
+  listTimeZones,
+  type TimeZoneOption,
+} from './timeZones';
 
 export function TimeZoneScreen(): ReactElement {
   const { timeZone, clock24h, nowMs } = useClock();
   const write = useAccountWriter();
   const [query, setQuery] = useState('');
-  const [search] = useState(() => createSearch(listTimeZones([timeZone, getDeviceProfile().timeZone]), getTimeZoneSearchText));
+  const [search] = useState(() =>
+    createSearch(listTimeZones([timeZone, getDeviceProfile().timeZone]), getTimeZoneSearchText),
+  );
   const chosenZone = findTimeZone(timeZone);
 
   function renderZone({ item: zone }: { item: TimeZoneOption }): ReactElement | null {
@@ -58,7 +65,13 @@ export function TimeZoneScreen(): ReactElement {
         windowSize={3}
         keyExtractor={(zone) => zone.name}
         renderItem={renderZone}
-        ListEmptyComponent={<EmptyState icon="search" title="No time zone found" message="Try the nearest large city, or your country." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No time zone found"
+            message="Try the nearest large city, or your country."
+          />
+        }
       />
     </Screen>
   );

@@ -17,7 +17,14 @@ export function LeagueScreen({ league }: { league: TeamLeagueId }): ReactElement
   const { isFollowed, setFollowed } = useFollows();
   const feed = useFeed(getTeamsKey(league));
   const leagueTarget: FollowTarget = { kind: 'league', ref: league, label: LEAGUES[league].name };
-  const getTeamTarget = useCallback((team: Team): FollowTarget => ({ kind: 'team', ref: getTeamRef(league, team.id), label: team.shortName }), [league]);
+  const getTeamTarget = useCallback(
+    (team: Team): FollowTarget => ({
+      kind: 'team',
+      ref: getTeamRef(league, team.id),
+      label: team.shortName,
+    }),
+    [league],
+  );
 
   return (
     <Screen title={LEAGUES[league].name} isScrollable={false}>

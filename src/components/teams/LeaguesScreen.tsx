@@ -25,7 +25,13 @@ export function LeaguesScreen(): ReactElement {
               icon={SPORT_ICONS[sport]}
               hasChevron
               onPress={() => router.push(`/leagues/${league}`)}
-              action={<Switch label={`Follow ${name}`} isOn={isFollowed(target)} onChange={(isOn) => setFollowed(target, isOn)} />}
+              action={
+                <Switch
+                  label={`Follow ${name}`}
+                  isOn={isFollowed(target)}
+                  onChange={(isOn) => setFollowed(target, isOn)}
+                />
+              }
             />
           );
         })}

@@ -21,7 +21,11 @@ interface TeamCardProps {
 }
 
 /** Fills with the team's colour when chosen. It shows the full name, because short ones repeat. */
-export const TeamCard = memo(function TeamCard({ team, isChosen, onChange }: TeamCardProps): ReactElement {
+export const TeamCard = memo(function TeamCard({
+  team,
+  isChosen,
+  onChange,
+}: TeamCardProps): ReactElement {
   const styles = useStyles();
   const colors = useThemeColors();
   const fill = getTeamColor(team);
@@ -40,7 +44,9 @@ export const TeamCard = memo(function TeamCard({ team, isChosen, onChange }: Tea
       >
         <TeamBadge team={team} size={54} />
         <View style={styles.nameBox}>
-          <Text align="center" style={[styles.name, { color: textColor }]}>{team.name}</Text>
+          <Text align="center" style={[styles.name, { color: textColor }]}>
+            {team.name}
+          </Text>
         </View>
         {isChosen && (
           <View style={styles.check}>
@@ -54,7 +60,19 @@ export const TeamCard = memo(function TeamCard({ team, isChosen, onChange }: Tea
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { width: `${100 / 3}%`, padding: SPACING.xs },
-  card: { flexGrow: 1, minHeight: TEAM_CARD_HEIGHT, alignItems: 'center', gap: SPACING.xs, paddingTop: 14, paddingBottom: SPACING.sm, paddingHorizontal: 6, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.surface, backgroundColor: colors.surface },
+  card: {
+    flexGrow: 1,
+    minHeight: TEAM_CARD_HEIGHT,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingTop: 14,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
   nameBox: { flexGrow: 1, justifyContent: 'center' },
   name: { fontSize: 14, lineHeight: 19 },
   check: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },

@@ -1,7 +1,14 @@
 import type { FollowTarget } from '@rafters/domain/account/follows';
 import type { Team } from '@rafters/domain/games/game';
 import { createSearch } from '@rafters/domain/text/search';
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,11 +37,20 @@ export function TeamGrid({ feed, teams, getTarget, children }: TeamGridProps): R
   const { isFollowed, setFollowed } = useFollows();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const search = useMemo(() => createSearch(teams ?? [], (team) => `${team.name} ${team.shortName} ${team.abbreviation}`), [teams]);
+  const search = useMemo(
+    () =>
+      createSearch(teams ?? [], (team) => `${team.name} ${team.shortName} ${team.abbreviation}`),
+    [teams],
+  );
   const matches = useMemo(() => search(deferredQuery), [search, deferredQuery]);
-  const handleChange = useCallback((team: Team, isChosen: boolean) => setFollowed(getTarget(team), isChosen), [getTarget, setFollowed]);
+  const handleChange = useCallback(
+    (team: Team, isChosen: boolean) => setFollowed(getTarget(team), isChosen),
+    [getTarget, setFollowed],
+  );
 
-  const emptyMessage = deferredQuery.trim() ? `No team matches “${deferredQuery.trim()}”. Try its city or its nickname.` : 'Teams appear here once they are announced.';
+  const emptyMessage = deferredQuery.trim()
+    ? `No team matches “${deferredQuery.trim()}”. Try its city or its nickname.`
+    : 'Teams appear here once they are announced.';
   return (
     <FlatList
       {...SCREEN_LIST_PROPS}
@@ -45,7 +61,9 @@ export function TeamGrid({ feed, teams, getTarget, children }: TeamGridProps): R
       windowSize={3}
       keyExtractor={(team) => team.id}
       columnWrapperStyle={styles.row}
-      renderItem={({ item }) => <TeamCard team={item} isChosen={isFollowed(getTarget(item))} onChange={handleChange} />}
+      renderItem={({ item }) => (
+        <TeamCard team={item} isChosen={isFollowed(getTarget(item))} onChange={handleChange} />
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
@@ -56,7 +74,11 @@ export function TeamGrid({ feed, teams, getTarget, children }: TeamGridProps): R
         teams ? (
           <EmptyState icon="search" title="No teams found" message={emptyMessage} />
         ) : (
-          <FeedPlaceholder feed={feed} subject="the teams" skeleton={<Skeleton count={12} width="32%" height={TEAM_CARD_HEIGHT} />} />
+          <FeedPlaceholder
+            feed={feed}
+            subject="the teams"
+            skeleton={<Skeleton count={12} width="32%" height={TEAM_CARD_HEIGHT} />}
+          />
         )
       }
     />

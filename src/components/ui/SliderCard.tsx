@@ -21,18 +21,33 @@ interface SliderCardProps {
 }
 
 /** A slider for the rough value, between buttons for the exact one. */
-export function SliderCard({ label, value, min, max, step, formatValue, onChange }: SliderCardProps): ReactElement {
+export function SliderCard({
+  label,
+  value,
+  min,
+  max,
+  step,
+  formatValue,
+  onChange,
+}: SliderCardProps): ReactElement {
   const colors = useThemeColors();
   const [draggedValue, setDraggedValue] = useState<number>();
   const valueText = formatValue(draggedValue ?? value);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text variant="title" style={styles.grow}>{label}</Text>
+        <Text variant="title" style={styles.grow}>
+          {label}
+        </Text>
         <Text variant="numeralLarge">{valueText}</Text>
       </View>
       <View style={styles.controls}>
-        <IconButton icon="remove" label={`${label}: less`} disabled={value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+        <IconButton
+          icon="remove"
+          label={`${label}: less`}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
         <Slider
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
@@ -45,13 +60,22 @@ export function SliderCard({ label, value, min, max, step, formatValue, onChange
           maximumTrackTintColor={colors.separator}
           thumbTintColor={colors.text}
           onSlidingStart={setDraggedValue}
-          onValueChange={(nextValue) => (draggedValue === undefined ? nextValue !== value && onChange(nextValue) : setDraggedValue(nextValue))}
+          onValueChange={(nextValue) =>
+            draggedValue === undefined
+              ? nextValue !== value && onChange(nextValue)
+              : setDraggedValue(nextValue)
+          }
           onSlidingComplete={(finalValue) => {
             setDraggedValue(undefined);
             onChange(finalValue);
           }}
         />
-        <IconButton icon="add" label={`${label}: more`} disabled={value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+        <IconButton
+          icon="add"
+          label={`${label}: more`}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
       </View>
     </Card>
   );

@@ -8,14 +8,35 @@ import { SliderCard } from './SliderCard';
 
 const STEP_MINUTES = 15;
 
-export function TimeRangeFields({ range, onChange }: { range: TimeRange; onChange: (range: TimeRange) => void }): ReactElement {
+export function TimeRangeFields({
+  range,
+  onChange,
+}: {
+  range: TimeRange;
+  onChange: (range: TimeRange) => void;
+}): ReactElement {
   const { clock24h } = useAccountContent().profile;
   const { startMinute, endMinute } = range;
-  const sliderProps = { min: 0, max: 24 * 60 - STEP_MINUTES, step: STEP_MINUTES, formatValue: (minute: number) => formatMinuteOfDay(minute, clock24h) };
+  const sliderProps = {
+    min: 0,
+    max: 24 * 60 - STEP_MINUTES,
+    step: STEP_MINUTES,
+    formatValue: (minute: number) => formatMinuteOfDay(minute, clock24h),
+  };
   return (
     <>
-      <SliderCard {...sliderProps} label="From" value={startMinute} onChange={(minute) => onChange({ startMinute: minute, endMinute })} />
-      <SliderCard {...sliderProps} label={endMinute <= startMinute ? 'Until, the next day' : 'Until'} value={endMinute} onChange={(minute) => onChange({ startMinute, endMinute: minute })} />
+      <SliderCard
+        {...sliderProps}
+        label="From"
+        value={startMinute}
+        onChange={(minute) => onChange({ startMinute: minute, endMinute })}
+      />
+      <SliderCard
+        {...sliderProps}
+        label={endMinute <= startMinute ? 'Until, the next day' : 'Until'}
+        value={endMinute}
+        onChange={(minute) => onChange({ startMinute, endMinute: minute })}
+      />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { EMPTY_DELAY_BUFFER, type FeedVersions, getNextReleaseAt, updateDelayBuffer } from '@rafters/domain/gameDay/streamDelay';
+import {
+  EMPTY_DELAY_BUFFER,
+  type FeedVersions,
+  getNextReleaseAt,
+  updateDelayBuffer,
+} from '@rafters/domain/gameDay/streamDelay';
 import { SECOND_MS } from '@rafters/domain/time/durations';
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -10,7 +15,9 @@ import { useFeedStore } from '@/store/feeds/feedStore';
 export function useDelayedFeeds(delaySeconds: number): FeedVersions {
   const delayMs = delaySeconds * SECOND_MS;
   const [bufferStore] = useState(() =>
-    createStore(() => updateDelayBuffer(EMPTY_DELAY_BUFFER, useFeedStore.getState(), delayMs, getServerNowMs())),
+    createStore(() =>
+      updateDelayBuffer(EMPTY_DELAY_BUFFER, useFeedStore.getState(), delayMs, getServerNowMs()),
+    ),
   );
 
   useEffect(() => {
@@ -18,9 +25,15 @@ export function useDelayedFeeds(delaySeconds: number): FeedVersions {
     function updateBuffer(): void {
       clearTimeout(timer);
       const nowMs = getServerNowMs();
-      const buffer = updateDelayBuffer(bufferStore.getState(), useFeedStore.getState(), delayMs, nowMs);
+      const buffer = updateDelayBuffer(
+        bufferStore.getState(),
+        useFeedStore.getState(),
+        delayMs,
+        nowMs,
+      );
       bufferStore.setState(buffer);
-      if (buffer.pending.length > 0) timer = setTimeout(updateBuffer, getNextReleaseAt(buffer, delayMs) - nowMs);
+      if (buffer.pending.length > 0)
+        timer = setTimeout(updateBuffer, getNextReleaseAt(buffer, delayMs) - nowMs);
     }
     updateBuffer();
     const stopFunctions = [useFeedStore.subscribe(updateBuffer), subscribeToClock(updateBuffer)];

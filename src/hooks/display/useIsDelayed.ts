@@ -18,11 +18,15 @@ export function useIsDelayed(feedKeys: readonly string[]): boolean {
       function notifyAndSchedule(): void {
         clearTimeout(timer);
         const remainingMs = getTimeUntilStaleMs(feedKeys);
-        if (remainingMs > 0 && remainingMs < Infinity) timer = setTimeout(notifyAndSchedule, remainingMs);
+        if (remainingMs > 0 && remainingMs < Infinity)
+          timer = setTimeout(notifyAndSchedule, remainingMs);
         notify();
       }
       notifyAndSchedule();
-      const stopFunctions = [useFeedStore.subscribe(notifyAndSchedule), subscribeToClock(notifyAndSchedule)];
+      const stopFunctions = [
+        useFeedStore.subscribe(notifyAndSchedule),
+        subscribeToClock(notifyAndSchedule),
+      ];
       return () => {
         clearTimeout(timer);
         for (const stop of stopFunctions) stop();

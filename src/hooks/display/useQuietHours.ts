@@ -4,7 +4,10 @@ import { useState } from 'react';
 
 import { useClock } from '@/hooks/useClock';
 
-export function useQuietHours(quietHours: TimeRange | null, hasFollowedLiveGame: boolean): { isQuiet: boolean; wakeDisplay: () => void } {
+export function useQuietHours(
+  quietHours: TimeRange | null,
+  hasFollowedLiveGame: boolean,
+): { isQuiet: boolean; wakeDisplay: () => void } {
   const { nowMs, timeZone } = useClock();
   const [awakeUntil, setAwakeUntil] = useState(0);
   const isScheduledQuiet = isQuietTime(quietHours, nowMs, timeZone, hasFollowedLiveGame);

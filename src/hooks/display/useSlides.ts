@@ -1,4 +1,7 @@
-import { DEFAULT_DISPLAY_PREFERENCES, type DisplayPreferences } from '@rafters/domain/account/devices';
+import {
+  DEFAULT_DISPLAY_PREFERENCES,
+  type DisplayPreferences,
+} from '@rafters/domain/account/devices';
 import type { FeedVersions } from '@rafters/domain/gameDay/streamDelay';
 import { buildSlides, getFeedKeys, type Slide } from '@rafters/domain/slides/buildSlides';
 import type { SlideLayout } from '@rafters/domain/slides/layout';
@@ -22,7 +25,10 @@ export interface SlideSet {
 }
 
 /** Loads the feeds that the account's content needs, and builds the rotation from them. */
-export function useSlides(layout: SlideLayout, { hiddenKinds, streamDelaySeconds }: DisplayPreferences = DEFAULT_DISPLAY_PREFERENCES): SlideSet {
+export function useSlides(
+  layout: SlideLayout,
+  { hiddenKinds, streamDelaySeconds }: DisplayPreferences = DEFAULT_DISPLAY_PREFERENCES,
+): SlideSet {
   const accountContent = useAccountContent();
   const nowMs = useNowMs();
   const feeds = useDelayedFeeds(streamDelaySeconds);
@@ -31,11 +37,16 @@ export function useSlides(layout: SlideLayout, { hiddenKinds, streamDelaySeconds
     const order = accountContent.rotation.order.filter((kind) => !hiddenKinds.includes(kind));
     return { ...accountContent, rotation: { ...accountContent.rotation, order } };
   }, [accountContent, hiddenKinds]);
-  const context = useMemo(() => ({ content, feeds: feeds.data, nowMs, layout }), [content, feeds, nowMs, layout]);
+  const context = useMemo(
+    () => ({ content, feeds: feeds.data, nowMs, layout }),
+    [content, feeds, nowMs, layout],
+  );
   const feedKeys = useMemo(() => getFeedKeys(context), [context]);
   const slides = useMemo(() => buildSlides(context), [context]);
 
   useFeedSubscription(feedKeys);
-  const isLoading = useFeedStore((state) => feedKeys.some((key) => !(key in feeds.data) && !(key in state.problems)));
+  const isLoading = useFeedStore((state) =>
+    feedKeys.some((key) => !(key in feeds.data) && !(key in state.problems)),
+  );
   return { slides, context, feeds, isLoading };
 }

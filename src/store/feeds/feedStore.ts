@@ -24,10 +24,20 @@ function omitKeys<Value>(
 }
 
 export function setMetadata(state: FeedState, key: string, metadata: FeedMetadata): FeedState {
-  return { ...state, metadata: { ...state.metadata, [key]: metadata }, problems: omitKeys(state.problems, [key]) };
+  return {
+    ...state,
+    metadata: { ...state.metadata, [key]: metadata },
+    problems: omitKeys(state.problems, [key]),
+  };
 }
 
-export function setFeed(state: FeedState, key: string, metadata: FeedMetadata, data: unknown, isContinuous = false): FeedState {
+export function setFeed(
+  state: FeedState,
+  key: string,
+  metadata: FeedMetadata,
+  data: unknown,
+  isContinuous = false,
+): FeedState {
   return {
     ...setMetadata(state, key, metadata),
     data: { ...state.data, [key]: data },
