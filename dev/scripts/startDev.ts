@@ -43,7 +43,7 @@ Rafters is running. Ctrl-C stops everything.
 `);
   await runProgram('expo/bin/cli', ['start', `--port=${EXPO_PORT}`], {
     cwd: DEV_DIRECTORY,
-    env: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
+    env: EXPO_ENVIRONMENT,
   });
 }
 
