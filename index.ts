@@ -2,22 +2,21 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { registerApp } from '@/registerApp';
 import { disconnectedBilling } from '@/services/billing';
+import { readFirebaseOptions, readOAuthSettings } from '@/services/buildSettings';
 import { createFirebaseServices, initializeFirebase } from '@/services/firebase/firebaseServices';
+import { createOAuthIdentity } from '@/services/oauth/oauthIdentity';
 import { unavailablePush } from '@/services/push';
 import { secureStorage } from '@/services/secureStorage';
 import { watchNetwork } from '@/store/connectionStore';
 
 const firebase = initializeFirebase(
-  {
-    apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-    projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-  },
+  readFirebaseOptions(),
   getReactNativePersistence(secureStorage),
 );
 
 registerApp({
   ...createFirebaseServices(firebase, secureStorage),
-  identity: { providers: [], requestToken: () => Promise.resolve(null) },
+  identity: createOAuthIdentity(readOAuthSettings()),
   billing: disconnectedBilling,
   push: unavailablePush,
   watchNetwork,

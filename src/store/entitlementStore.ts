@@ -21,6 +21,11 @@ export const useEntitlementStore = create<EntitlementState>(() => ({
   entitlement: null,
 }));
 
+/** True while a store bills for the entitlement, which it does not for an operator's grant. */
+export function selectIsStorePurchase({ status, entitlement }: EntitlementState): boolean {
+  return status === 'active' && entitlement?.source !== 'operator';
+}
+
 /** Keeps the store and the device cache current until the result is called, which resets the store. */
 export function syncEntitlement(database: AccountDatabase, uid: string): () => void {
   const cacheKey = `entitlement/${uid}`;

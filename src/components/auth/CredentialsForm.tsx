@@ -15,6 +15,7 @@ import { FormError } from './FormError';
 interface CredentialsFormProps {
   isNewAccount?: boolean;
   initialEmail?: string;
+  onFieldFocus?: () => void;
   /** Under the button. `getEmail` returns the address typed so far. */
   renderLinks?: (getEmail: () => string) => ReactNode;
 }
@@ -23,6 +24,7 @@ interface CredentialsFormProps {
 export function CredentialsForm({
   isNewAccount = false,
   initialEmail = '',
+  onFieldFocus,
   renderLinks,
 }: CredentialsFormProps): ReactElement {
   const { auth } = useServices();
@@ -44,6 +46,7 @@ export function CredentialsForm({
         control={control}
         name="email"
         isLabelHidden={!isNewAccount}
+        onFocus={onFieldFocus}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -54,6 +57,7 @@ export function CredentialsForm({
         isLabelHidden={!isNewAccount}
         autoComplete={isNewAccount ? 'new-password' : 'current-password'}
         placeholder={isNewAccount ? `${MIN_PASSWORD_LENGTH} characters or more` : 'Password'}
+        onFocus={onFieldFocus}
         onSubmitEditing={() => void submit()}
       />
       <FormError message={formState.errors.root?.message} />

@@ -1,4 +1,7 @@
 import { type AuthFailure, getAuthFailure } from '@/services/auth';
+import type { IdentityProvider } from '@/services/identity';
+
+import { IDENTITY_PROVIDERS } from './identityProviders';
 
 const FAILURE_MESSAGES: Record<AuthFailure, string> = {
   'wrong-credentials': 'That email and password don’t match. Check them, or reset your password.',
@@ -18,4 +21,11 @@ const FAILURE_MESSAGES: Record<AuthFailure, string> = {
 
 export function getAuthMessage(error: unknown): string {
   return FAILURE_MESSAGES[getAuthFailure(error)];
+}
+
+/** As `getAuthMessage`, for a failure that involved no password. */
+export function getProviderMessage(error: unknown, provider: IdentityProvider): string {
+  const failure = getAuthFailure(error);
+  if (failure !== 'unknown' && failure !== 'wrong-credentials') return FAILURE_MESSAGES[failure];
+  return `Signing in with ${IDENTITY_PROVIDERS[provider].name} didn’t work. Try again.`;
 }

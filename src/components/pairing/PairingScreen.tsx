@@ -14,6 +14,7 @@ import { PairingLayout } from './PairingLayout';
 import { usePairing } from './usePairing';
 
 function returnToSignIn(): void {
+  // The guard of Sign-in opens with this change, which renders before the router handles the action.
   clearUnpairReason();
   router.dismissTo('/sign-in');
 }

@@ -11,8 +11,11 @@ import { resetClock } from '@/services/serverClock';
 import { syncSession, useSessionStore } from '@/store/sessionStore';
 
 import { AccountConnections } from './AccountConnections';
+import { AccountLoading } from './AccountLoading';
 import { AccountProvider } from './AccountProvider';
 import { GuardedStack } from './GuardedStack';
+import { PendingApproval } from './PendingApproval';
+import { SystemChrome } from './SystemChrome';
 import { useAccess } from './useAccess';
 
 /** The root layout. The splash screen stays until the fonts and the saved session have loaded. */
@@ -39,7 +42,13 @@ export function AppShell(): ReactElement {
     <GestureHandlerRootView>
       <AccountProvider session={session ?? null}>
         {session && <AccountConnections />}
-        {isReady && access !== 'checking' && <GuardedStack access={access} />}
+        {isReady && (
+          <>
+            {access === 'checking' ? <AccountLoading /> : <GuardedStack access={access} />}
+            <PendingApproval access={access} />
+            <SystemChrome />
+          </>
+        )}
         <ToastHost />
       </AccountProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,6 @@
+import type { Href } from 'expo-router';
+import { Platform } from 'react-native';
+
 import { useEntitlementStore } from '@/store/entitlementStore';
 import { useSessionStore } from '@/store/sessionStore';
 
@@ -11,4 +14,13 @@ export function useAccess(): Access {
   const entitlementStatus = useEntitlementStore((state) => state.status);
   if (!session) return 'signed-out';
   return session.deviceId === null ? OWNER_ACCESS[entitlementStatus] : 'display';
+}
+
+/** Returns the route at which the current user starts. */
+export function useStartPath(): Href {
+  const access = useAccess();
+  const wasDisplay = useSessionStore((state) => state.unpairReason !== null);
+  if (access === 'signed-out') return Platform.isTV || wasDisplay ? '/pair' : '/sign-in';
+  if (access === 'display') return '/display';
+  return access === 'unsubscribed' ? '/subscribe' : '/';
 }

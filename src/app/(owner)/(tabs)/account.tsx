@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/ui/Screen';
-
-export default function AccountRoute(): ReactElement {
-  return <Screen title="Account">{null}</Screen>;
-}
+export { AccountScreen as default } from '@/components/account/AccountScreen';
