@@ -37,6 +37,24 @@ function selectClassification(
   return race && { weekend: lastWeekend, session: race };
 }
 
+/** Returns undefined when there is neither a result nor a weekend to come. */
+export function buildF1Slide(feed: F1Weekend, nowMs: number): F1Slide | undefined {
+  const classification = selectClassification(feed, nowMs);
+  const subject = classification?.weekend ?? feed.weekend;
+  if (!subject) return undefined;
+  return {
+    id: 'f1/weekend',
+    kind: 'f1',
+    title: LEAGUES.f1.name,
+    subtitle: joinDetails(formatRound(subject), subject.location) || undefined,
+    label: subject.name,
+    isLive: feed.weekend?.sessions.some((session) => session.status === 'live'),
+    feedKeys: [F1_WEEKEND_KEY],
+    classification,
+    weekend: feed.weekend,
+  };
+}
+
 function isFollowed({ content }: FeedKeyContext): boolean {
   return getFollowedLeagues(content.follows).includes('f1');
 }
@@ -45,21 +63,7 @@ export const f1SlideSource: SlideSource<F1Slide> = {
   getFeedKeys: (context) => (isFollowed(context) ? [F1_WEEKEND_KEY] : []),
   buildSlides: (context) => {
     const feed = isFollowed(context) ? getFeedData(context.feeds, F1_WEEKEND_KEY) : undefined;
-    const classification = feed && selectClassification(feed, context.nowMs);
-    const subject = classification?.weekend ?? feed?.weekend;
-    if (!feed || !subject) return [];
-    return [
-      {
-        id: 'f1/weekend',
-        kind: 'f1',
-        title: LEAGUES.f1.name,
-        subtitle: joinDetails(formatRound(subject), subject.location) || undefined,
-        label: subject.name,
-        isLive: feed.weekend?.sessions.some((session) => session.status === 'live'),
-        feedKeys: [F1_WEEKEND_KEY],
-        classification,
-        weekend: feed.weekend,
-      },
-    ];
+    const slide = feed && buildF1Slide(feed, context.nowMs);
+    return slide ? [slide] : [];
   },
 };

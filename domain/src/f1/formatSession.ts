@@ -4,6 +4,8 @@ import { type Clock, formatDay, formatTime } from '../time/formatTime';
 import { EASTERN_TIME_ZONE, getCalendarDate } from '../time/zonedTime';
 import { getStartMs, type Session, type Weekend } from './weekend';
 
+export const SESSION_STATUS_LABELS = { live: 'Live', final: 'Finished', canceled: 'Canceled' };
+
 /** A filler time must not move the date, so an undecided start keeps the provider's calendar. */
 export function formatSessionStart(session: Session, clock: Clock): { day: string; time: string } {
   const startMs = getStartMs(session);

@@ -1,6 +1,5 @@
 import type { AccountContent } from '../account/accountContent';
 import { getFollowedTeamIds } from '../account/follows';
-import type { LeagueId } from '../leagues/leagues';
 import { type Conference, getConferences } from './rankTeams';
 import type { Standings } from './standings';
 
@@ -12,8 +11,8 @@ const MAJOR_CONFERENCE_IDS = {
 
 export type CollegeLeagueId = keyof typeof MAJOR_CONFERENCE_IDS;
 
-export function isCollegeLeagueId(league: LeagueId): league is CollegeLeagueId {
-  return league in MAJOR_CONFERENCE_IDS;
+export function isCollegeLeagueId(league: string): league is CollegeLeagueId {
+  return Object.keys(MAJOR_CONFERENCE_IDS).includes(league);
 }
 
 export interface ConferenceSelection {

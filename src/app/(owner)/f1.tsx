@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { F1Screen } from '@/components/f1/F1Screen';
 
 export default function F1Route(): ReactElement {
-  return <Screen title="F1">{null}</Screen>;
+  return <F1Screen />;
 }

@@ -1,4 +1,8 @@
-import { formatRound, formatSessionStart } from '@rafters/domain/f1/formatSession';
+import {
+  formatRound,
+  formatSessionStart,
+  SESSION_STATUS_LABELS,
+} from '@rafters/domain/f1/formatSession';
 import {
   getCountdownSession,
   getNextSession,
@@ -74,8 +78,6 @@ export function SchedulePanel({
   );
 }
 
-const STATUS_LABELS = { live: 'Live', final: 'Finished', canceled: 'Canceled' };
-
 interface SessionRowProps {
   session: Session;
   fontSize: number;
@@ -118,7 +120,7 @@ function SessionRow({ session, fontSize, isNext }: SessionRowProps): ReactElemen
           color={isLive ? 'negative' : 'textMuted'}
           isUppercase
         >
-          {STATUS_LABELS[status]}
+          {SESSION_STATUS_LABELS[status]}
         </SlideText>
       )}
     </Row>
