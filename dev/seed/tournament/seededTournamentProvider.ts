@@ -46,8 +46,11 @@ function createCalendar(openingDate: CalendarDate): Calendar {
     openingDate,
     getStartMs: ({ round, index }) => {
       const { days, firstMinute, intervalMinutes } = ROUND_SCHEDULES[round] ?? ROUND_SCHEDULES[0];
-      const date = addDays(openingDate, days[index % days.length] ?? 0);
-      const minute = firstMinute + Math.floor(index / days.length) * intervalMinutes;
+      // The two games that feed one game share a day.
+      const pairIndex = Math.floor(index / 2);
+      const date = addDays(openingDate, days[pairIndex % days.length] ?? 0);
+      const turn = 2 * Math.floor(pairIndex / days.length) + (index % 2);
+      const minute = firstMinute + turn * intervalMinutes;
       return getEpochMs(date, minute, EASTERN_TIME_ZONE);
     },
   };

@@ -5,6 +5,8 @@ export interface BracketSide {
   team?: Team;
   /** Shown while `team` is unknown; "To be decided" by default. */
   placeholder?: string;
+  /** The two teams that play for this side. They replace `placeholder`. */
+  contenders?: Team[];
   seed?: number;
   /** Points, goals or series wins. Absent before play starts. */
   score?: number;
@@ -40,7 +42,7 @@ export interface BracketMatchup {
 
 export interface BracketColumn {
   label: string;
-  /** The round in play. Its label is highlighted, and it gets more width where width is short. */
+  /** The round in play. Its label is highlighted, and it gets more width. */
   isCurrent?: boolean;
   /** From top to bottom. At most 8 in the `wide` layout, and 4 in the others. */
   matchups: BracketMatchup[];

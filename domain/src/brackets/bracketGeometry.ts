@@ -36,7 +36,9 @@ export const LABEL_HEIGHT = 46;
 const COLUMN_GAP = 56;
 const NARROW_COLUMN_GAP = 32;
 const NARROW_COLUMN_WIDTH = 400;
-const CURRENT_COLUMN_WEIGHT = 1.5;
+/** Widths of the current column relative to the others. A cramped one needs more for its status. */
+const CURRENT_COLUMN_WEIGHT = 1.25;
+const CRAMPED_COLUMN_WEIGHT = 1.5;
 const CARD_GAP_RATIO = 0.09;
 const STACKED_ROUND_GAP = 28;
 const STACKED_CARD_GAP = 16;
@@ -98,8 +100,9 @@ export function getColumnGeometry(columns: BracketColumn[], size: Size): Bracket
     const { laneCount, laneIndexes } = getLanes(column, columns[index + 1]);
     const laneHeight = lanesHeight / laneCount;
     const maxCardHeight = laneHeight * (1 - CARD_GAP_RATIO);
-    const needsWidth = isNarrow || maxCardHeight < MIN_HEIGHT_WITH_FOOTER;
-    const weight = column.isCurrent && needsWidth ? CURRENT_COLUMN_WEIGHT : 1;
+    const isCramped = isNarrow || maxCardHeight < MIN_HEIGHT_WITH_FOOTER;
+    const currentWeight = isCramped ? CRAMPED_COLUMN_WEIGHT : CURRENT_COLUMN_WEIGHT;
+    const weight = column.isCurrent ? currentWeight : 1;
     return { column, laneIndexes, laneHeight, maxCardHeight, weight };
   });
   const widthPerWeight =

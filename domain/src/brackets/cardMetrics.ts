@@ -12,7 +12,7 @@ export interface CardMetrics extends Size {
 /** Card width, in units, that holds a seed, a badge, a name and a score. */
 const WIDTH_IN_UNITS = 6.8;
 const MIN_UNIT = 44;
-const MAX_UNIT = 124;
+const MAX_UNIT = 136;
 /** The rows of a narrow card grow past `unit`, so that it still fills a high column. */
 const MAX_ROW_HEIGHT_IN_UNITS = 1.45;
 const FOOTER_HEIGHT_IN_ROWS = 0.72;

@@ -1,11 +1,6 @@
 import type { BracketColumn } from '../brackets/bracket';
 import type { SlideLayout } from '../slides/layout';
-import {
-  buildColumn,
-  buildMirroredColumns,
-  describeContenders,
-  type MatchupContext,
-} from './matchups';
+import { buildColumn, buildMirroredColumns, getContenders, type MatchupContext } from './matchups';
 import { buildPathSteps, formatResult, formatSeedAndRegion } from './pickSummary';
 import { getRoundLabel, ROUNDS } from './rounds';
 import {
@@ -23,7 +18,7 @@ function buildBerth(region: string, { index, pickedTeamIds }: MatchupContext): R
     region,
     winner: index.getTeam(regionalFinal?.winnerId),
     isStarred: pickedTeamIds.has(regionalFinal?.winnerId ?? ''),
-    contenders: describeContenders(regionalFinal, index),
+    contenders: getContenders(regionalFinal, index),
     game: regionalFinal?.game,
   };
 }

@@ -2,11 +2,8 @@ import type { BracketColumn, BracketMatchup, BracketSide } from '../brackets/bra
 import { isDefined } from '../collections/arrays';
 import { hasStarted } from '../games/gameStatus';
 import { getRoundLabel, isUpset, ROUNDS, SEED_ORDER } from './rounds';
-import type { TournamentSlot } from './tournament';
+import type { TournamentSlot, TournamentTeam } from './tournament';
 import type { TournamentIndex } from './tournamentIndex';
-
-/** Longer text does not fit the narrowest card. */
-const MAX_PLACEHOLDER_LENGTH = 20;
 
 export interface MatchupContext {
   index: TournamentIndex;
@@ -23,17 +20,13 @@ export function getScore({ game }: TournamentSlot, teamId: string | undefined): 
   return [game.home, game.away].find(({ id }) => id === teamId)?.score;
 }
 
-/** Returns "Duke or TCU" once both teams of the game that decides a side are known. */
-export function describeContenders(
+/** Returns the teams of the game that decides a side, once both are known. */
+export function getContenders(
   feeder: TournamentSlot | undefined,
   index: TournamentIndex,
-): string | undefined {
-  const teams = feeder?.teamIds.map((teamId) => index.getTeam(teamId)).filter(isDefined) ?? [];
-  if (teams.length < 2) return undefined;
-  const names = teams.map(({ shortName }) => shortName).join(' or ');
-  return names.length <= MAX_PLACEHOLDER_LENGTH
-    ? names
-    : teams.map(({ abbreviation }) => abbreviation).join(' or ');
+): TournamentTeam[] | undefined {
+  const teams = feeder?.teamIds.map((teamId) => index.getTeam(teamId)).filter(isDefined);
+  return teams?.length === 2 ? teams : undefined;
 }
 
 function buildSide(
@@ -44,7 +37,7 @@ function buildSide(
   const team = index.getTeam(slot.teamIds[sideIndex]);
   if (!team) {
     return {
-      placeholder: describeContenders(index.getFeeder(slot, sideIndex), index),
+      contenders: getContenders(index.getFeeder(slot, sideIndex), index),
       seed: slot.round === ROUNDS.first ? SEED_ORDER[2 * slot.slot + sideIndex] : undefined,
     };
   }

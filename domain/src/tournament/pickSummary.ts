@@ -1,7 +1,8 @@
-import type { Game } from '../games/game';
+import { formatTeamNames } from '../brackets/teamNames';
+import type { Game, Team } from '../games/game';
 import { joinDetails } from '../text/formatText';
 import type { CalendarDate } from '../time/zonedTime';
-import { describeContenders, getScore } from './matchups';
+import { getContenders, getScore } from './matchups';
 import type { TournamentPick } from './picks';
 import { ROUNDS } from './rounds';
 import type { TournamentTeam } from './tournament';
@@ -16,8 +17,8 @@ export interface PathStep {
   round: number;
   outcome: 'won' | 'lost' | 'live' | 'upcoming';
   opponent?: TournamentTeam;
-  /** "Duke or TCU", while there is no `opponent`. */
-  contenders?: string;
+  /** The two teams that play to become the `opponent`. */
+  contenders?: TournamentTeam[];
   score?: number;
   opponentScore?: number;
   game?: Game;
@@ -28,11 +29,14 @@ export interface PickSummary {
   teamId: string;
   name: string;
   state: PickState;
-  /** Absent when the pick is not in the field. */
+  /** Absent for a pick outside the field until the list of all teams has loaded. */
   team?: TournamentTeam;
   /** The last step is the live game, the next game or the one that ended the team's run. */
   path: PathStep[];
 }
+
+/** The width of "(16) " at the minimum font size. */
+const SEED_PREFIX_WIDTH = 44;
 
 const STATES_BY_LAST_OUTCOME: Record<PathStep['outcome'], PickState> = {
   won: 'champion',
@@ -51,7 +55,7 @@ export function buildPathSteps(teamId: string, index: TournamentIndex): PathStep
       round: slot.round,
       outcome: slot.winnerId === undefined ? progress : result,
       opponent,
-      contenders: describeContenders(index.getFeeder(slot, opponentIndex), index),
+      contenders: getContenders(index.getFeeder(slot, opponentIndex), index),
       score: getScore(slot, teamId),
       opponentScore: getScore(slot, opponent?.id),
       game: slot.game,
@@ -68,8 +72,9 @@ export function buildPathSteps(teamId: string, index: TournamentIndex): PathStep
 export function summarizePick(
   { teamId, label }: TournamentPick,
   index: TournamentIndex,
+  allTeams: readonly Team[] = [],
 ): PickSummary {
-  const team = index.getTeam(teamId);
+  const team = index.getTeam(teamId) ?? allTeams.find(({ id }) => id === teamId);
   const path = buildPathSteps(teamId, index);
   const lastStep = path.at(-1);
   const state = lastStep ? STATES_BY_LAST_OUTCOME[lastStep.outcome] : 'notInField';
@@ -91,8 +96,9 @@ export function formatSeedAndRegion({ seed, region }: TournamentTeam): string {
   return joinDetails(seed !== undefined && `No. ${seed} seed`, region);
 }
 
-/** Returns "(9) TCU", "Duke or TCU" or "To be decided". */
-export function formatOpponent({ opponent, contenders }: PathStep): string {
-  if (!opponent) return contenders ?? 'To be decided';
-  return opponent.seed ? `(${opponent.seed}) ${opponent.shortName}` : opponent.shortName;
+/** Returns "(9) TCU", "Duke or TCU" or "To be decided", to fit `width` canvas units. */
+export function formatOpponent({ opponent, contenders }: PathStep, width: number): string {
+  if (!opponent) return contenders ? formatTeamNames(contenders, width) : 'To be decided';
+  const name = formatTeamNames([opponent], width - SEED_PREFIX_WIDTH);
+  return opponent.seed ? `(${opponent.seed}) ${name}` : name;
 }

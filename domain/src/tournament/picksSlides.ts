@@ -2,10 +2,8 @@ import { splitEvenly } from '../collections/arrays';
 import { getFitCount, type SlideLayout } from '../slides/layout';
 import { getPageFields } from '../slides/slideSource';
 import { joinDetails } from '../text/formatText';
-import type { TournamentPick } from './picks';
-import { PICK_STATES, type PickSummary, summarizePick } from './pickSummary';
+import { PICK_STATES, type PickSummary } from './pickSummary';
 import { COMMON_SLIDE_FIELDS, type PicksSlide } from './slideTypes';
-import type { TournamentIndex } from './tournamentIndex';
 
 const MIN_CARD_WIDTH = 400;
 const MIN_CARD_HEIGHT = 350;
@@ -28,11 +26,10 @@ function describeSurvivors(summaries: readonly PickSummary[]): string {
 }
 
 export function buildPicksSlides(
-  picks: readonly TournamentPick[],
-  index: TournamentIndex,
+  unsortedSummaries: readonly PickSummary[],
   { shape, contentWidth, contentHeight, gap }: SlideLayout,
 ): PicksSlide[] {
-  const summaries = picks.map((pick) => summarizePick(pick, index)).sort(comparePicks);
+  const summaries = [...unsortedSummaries].sort(comparePicks);
   const columnCount = shape === 'tall' ? 1 : getFitCount(contentWidth, MIN_CARD_WIDTH, gap);
   const rowCount = Math.min(
     getFitCount(contentHeight, MIN_CARD_HEIGHT, gap),

@@ -16,8 +16,8 @@ export interface RegionalBerth {
   region: string;
   winner?: TournamentTeam;
   isStarred: boolean;
-  /** "Duke or UConn", while there is no `winner`. */
-  contenders?: string;
+  /** The two teams of the regional final. */
+  contenders?: TournamentTeam[];
   /** The regional final. */
   game?: Game;
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SLIDE_COLORS } from '@/constants/colors';
+import { addAlpha } from '@/utils/color';
 
 import { Box, Panel, Row } from '../shared/Box';
 import { useSlideClock } from '../shared/slideEnvironment';
@@ -14,7 +15,9 @@ import { MatchupSideRow, ROW_RATIOS } from './MatchupSideRow';
 
 const SIDE_STATUS_WIDTH = 190;
 const MIN_WIDTH_WITH_SIDE_STATUS = 500;
+const MAX_STATUS_FONT_SIZE = 48;
 const CORNER_RADIUS = 12;
+const STATUS_FILL = addAlpha(SLIDE_COLORS.text, 0.045);
 
 interface MatchupCardProps {
   matchup: BracketMatchup;
@@ -80,7 +83,7 @@ function FooterStatus({
     <Row style={[styles.footer, { height: footerHeight, paddingLeft: padding, gap: dotSize }]}>
       {isLive && <SlideIcon name="ellipse" size={dotSize} color="negative" />}
       <SlideText
-        size={unit * 0.42}
+        size={Math.min(unit * 0.44, MAX_STATUS_FONT_SIZE)}
         color={isLive ? 'negative' : 'textSecondary'}
         fitWidth={textWidth}
       >
@@ -111,12 +114,12 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: CORNER_RADIUS },
   liveCard: { backgroundColor: SLIDE_COLORS.liveSurface },
   outline: { borderWidth: 3, borderRadius: CORNER_RADIUS },
-  footer: { backgroundColor: '#0000002e' },
+  footer: { backgroundColor: STATUS_FILL },
   sideStatus: {
     width: SIDE_STATUS_WIDTH,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: '#0000002e',
+    backgroundColor: STATUS_FILL,
   },
 });

@@ -1,6 +1,5 @@
 import type { BracketSide } from '@rafters/domain/brackets/bracket';
-import type { Team } from '@rafters/domain/games/game';
-import { MIN_FONT_SIZE } from '@rafters/domain/slides/layout';
+import { formatTeamNames } from '@rafters/domain/brackets/teamNames';
 import { measureText } from '@rafters/domain/text/measureText';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -50,11 +49,6 @@ function getNameWidth({ side, width, unit, hasSeedColumn }: MatchupSideRowProps)
   return width - unit * (usedRatio + 2 * ROW_RATIOS.padding + 0.1);
 }
 
-function getFittingName(team: Team, width: number): string {
-  const isFitting = measureText(team.shortName, 'regular') * MIN_FONT_SIZE <= width;
-  return isFitting ? team.shortName : team.abbreviation;
-}
-
 export function MatchupSideRow(props: MatchupSideRowProps): ReactElement {
   const { side, width, height, unit, hasSeedColumn } = props;
   const { team, isLoser } = side;
@@ -88,12 +82,14 @@ export function MatchupSideRow(props: MatchupSideRowProps): ReactElement {
             <SlideTeamBadge team={team} size={unit * ROW_RATIOS.badge} />
           </Box>
           <SlideText size={unit * ROW_RATIOS.name} color={color} fitWidth={nameWidth}>
-            {getFittingName(team, nameWidth)}
+            {formatTeamNames([team], nameWidth)}
           </SlideText>
         </>
       ) : (
         <SlideText size={unit * 0.52} font="light" color="textMuted" fitWidth={nameWidth}>
-          {side.placeholder ?? 'To be decided'}
+          {side.contenders
+            ? formatTeamNames(side.contenders, nameWidth)
+            : (side.placeholder ?? 'To be decided')}
         </SlideText>
       )}
       {side.isStarred && (

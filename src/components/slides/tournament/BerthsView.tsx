@@ -1,4 +1,5 @@
 import { getMatchupStatusParts, joinFittingParts } from '@rafters/domain/brackets/matchupStatus';
+import { formatTeamNames } from '@rafters/domain/brackets/teamNames';
 import type { Size } from '@rafters/domain/slides/layout';
 import type { RegionalBerth } from '@rafters/domain/tournament/slideTypes';
 import type { ReactElement } from 'react';
@@ -37,6 +38,7 @@ function BerthCard({ berth, size }: { berth: RegionalBerth; size: Size }): React
   const statusParts = getMatchupStatusParts({ game }, useSlideClock());
   const badgeSize = Math.min(size.width * 0.66, size.height * 0.4);
   const textWidth = size.width * 0.88;
+  const teams = winner ? [winner] : contenders;
   const isLive = game?.status === 'live';
 
   return (
@@ -45,11 +47,11 @@ function BerthCard({ berth, size }: { berth: RegionalBerth; size: Size }): React
       <SlideText size={badgeSize * 0.17} font="medium" isUppercase fitWidth={textWidth}>
         {region}
       </SlideText>
-      {winner ? (
-        <SlideTeamBadge team={winner} size={badgeSize} />
-      ) : (
-        <SlideIcon name="basketball-outline" size={badgeSize} color="surfaceRaised" />
-      )}
+      <Row style={[styles.badges, { height: badgeSize }]}>
+        {teams?.map((team) => (
+          <SlideTeamBadge key={team.id} team={team} size={winner ? badgeSize : badgeSize * 0.58} />
+        )) ?? <SlideIcon name="basketball-outline" size={badgeSize} color="surfaceRaised" />}
+      </Row>
       <Box style={styles.caption}>
         <SlideText
           size={badgeSize * (winner ? 0.26 : 0.18)}
@@ -57,7 +59,7 @@ function BerthCard({ berth, size }: { berth: RegionalBerth; size: Size }): React
           color={winner ? 'text' : 'textSecondary'}
           fitWidth={textWidth}
         >
-          {winner?.shortName ?? contenders ?? 'To be decided'}
+          {teams ? formatTeamNames(teams, textWidth) : 'To be decided'}
         </SlideText>
         <Row style={styles.detail}>
           {isStarred && <SlideIcon name="star" size={28} color="gold" label="Your team" />}
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', justifyContent: 'space-between' },
   card: { alignItems: 'center', justifyContent: 'space-evenly' },
   caption: { alignItems: 'center', justifyContent: 'flex-end', height: 140 },
+  badges: { gap: 16 },
   detail: { gap: 10 },
 });

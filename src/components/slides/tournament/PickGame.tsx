@@ -1,6 +1,7 @@
 import { getMatchupStatusParts, joinFittingParts } from '@rafters/domain/brackets/matchupStatus';
-import type { Size } from '@rafters/domain/slides/layout';
+import { MIN_FONT_SIZE, type Size } from '@rafters/domain/slides/layout';
 import { joinDetails } from '@rafters/domain/text/formatText';
+import { measureText } from '@rafters/domain/text/measureText';
 import {
   formatOpponent,
   formatResult,
@@ -42,6 +43,8 @@ export function PickGame({ state, step, size }: PickGameProps): ReactElement {
   const textWidth = size.width - 2 * padding - 4;
   const result = formatResult(step);
   const resultWidth = result === undefined ? 0 : unit * 0.95;
+  const matchupWidth = textWidth - resultWidth;
+  const verbWidth = measureText(`${verb} `, 'regular') * MIN_FONT_SIZE;
   const isOpponentOpen = !step.opponent && step.contenders === undefined;
 
   return (
@@ -57,8 +60,10 @@ export function PickGame({ state, step, size }: PickGameProps): ReactElement {
         {joinDetails(label, state !== 'champion' && getRoundLabel(step.round))}
       </SlideText>
       <Row style={styles.matchup}>
-        <SlideText size={unit * 0.25} fitWidth={textWidth - resultWidth}>
-          {isOpponentOpen ? 'Opponent to be decided' : `${verb} ${formatOpponent(step)}`}
+        <SlideText size={unit * 0.25} fitWidth={matchupWidth}>
+          {isOpponentOpen
+            ? 'Opponent to be decided'
+            : `${verb} ${formatOpponent(step, matchupWidth - verbWidth)}`}
         </SlideText>
         {result !== undefined && (
           <PulseOnChange value={result}>

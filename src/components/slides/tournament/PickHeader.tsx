@@ -13,7 +13,8 @@ import { SlideTeamBadge } from '../shared/SlideTeamBadge';
 import { SlideText } from '../shared/SlideText';
 
 /** A header this high has the badge above the name rather than beside it. */
-const MIN_STACKED_HEIGHT = 320;
+const MIN_STACKED_HEIGHT = 300;
+const MAX_BADGE_SIZE = 300;
 
 /** A pick's badge, name, seed and region. Only a team that can still win has its colour. */
 export function PickHeader({ pick, size }: { pick: PickSummary; size: Size }): ReactElement {
@@ -21,11 +22,11 @@ export function PickHeader({ pick, size }: { pick: PickSummary; size: Size }): R
   const isEliminated = state === 'out' || state === 'notInField';
   const isStacked = size.height >= MIN_STACKED_HEIGHT;
   const badgeSize = isStacked
-    ? Math.min(size.height * 0.44, size.width * 0.5)
+    ? Math.min(size.height * 0.42, size.width * 0.4, MAX_BADGE_SIZE)
     : Math.min(size.height * 0.68, size.width * 0.22);
   const padding = isStacked ? badgeSize * 0.08 : badgeSize * 0.22;
   const textWidth = size.width - 3 * padding - (isStacked ? 0 : badgeSize + 4);
-  const nameSize = badgeSize * (isStacked ? 0.42 : 0.54);
+  const nameSize = badgeSize * (isStacked ? 0.4 : 0.54);
 
   return (
     <Box
@@ -55,7 +56,7 @@ export function PickHeader({ pick, size }: { pick: PickSummary; size: Size }): R
           {name}
         </SlideText>
         <SlideText size={nameSize * 0.48} color="textSecondary" fitWidth={textWidth}>
-          {team ? formatSeedAndRegion(team) : 'Not in the field'}
+          {team && state !== 'notInField' ? formatSeedAndRegion(team) : 'Not in the field'}
         </SlideText>
       </Box>
     </Box>

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SLIDE_COLORS, type SlideColor } from '@/constants/colors';
+import { addAlpha } from '@/utils/color';
 
 import { Box, Row } from '../shared/Box';
 import { SlideIcon } from '../shared/SlideIcon';
@@ -18,9 +19,9 @@ import { SlideText } from '../shared/SlideText';
 
 const OUTCOME_STYLES: Record<PathStep['outcome'], { color: SlideColor; mark?: string }> = {
   won: { color: 'positive', mark: 'W' },
-  lost: { color: 'textSecondary', mark: 'L' },
+  lost: { color: 'text', mark: 'L' },
   live: { color: 'negative' },
-  upcoming: { color: 'text' },
+  upcoming: { color: 'blue' },
 };
 /** A list this wide spells out the rounds. */
 const MIN_WIDTH_WITH_ROUND_LABELS = 640;
@@ -93,32 +94,37 @@ function StageRow({ stage, size }: { stage: Stage; size: Size }): ReactElement {
   const { round, step } = stage;
   const hasRoundLabel = size.width >= MIN_WIDTH_WITH_ROUND_LABELS;
   const unit = Math.min(size.height, size.width / (hasRoundLabel ? 9 : 8));
-  const roundWidth = unit * (hasRoundLabel ? 2.2 : 0.8);
-  const resultWidth = unit * 1.75;
+  const roundWidth = hasRoundLabel ? Math.max(unit * 2.3, 150) : Math.max(unit * 0.8, 42);
   const result = step && formatResult(step);
-  const color = getStageColor(stage);
+  const resultWidth = result === undefined ? 0 : Math.max(unit * 2, 104);
+  const textWidth = size.width - roundWidth - resultWidth - unit * 2;
+  const unreachedText = hasRoundLabel ? '' : getRoundLabel(round);
 
   return (
     <Row style={[styles.row, size, { gap: unit * 0.18, paddingHorizontal: unit * 0.36 }]}>
       <SlideText
         size={unit * 0.36}
         color={step ? 'textSecondary' : 'textMuted'}
-        style={{ width: Math.max(roundWidth, 42) }}
+        style={{ width: roundWidth }}
       >
         {hasRoundLabel ? getRoundLabel(round) : getRoundAbbreviation(round)}
       </SlideText>
       <StageBadge stage={stage} size={unit * 0.7} />
-      {step && (
-        <SlideText
-          size={unit * 0.44}
-          color={step.opponent ? 'text' : 'textMuted'}
-          fitWidth={size.width - roundWidth - unit * 2 - (result ? resultWidth : 0)}
-        >
-          {formatOpponent(step)}
-        </SlideText>
-      )}
+      <SlideText
+        size={unit * 0.44}
+        font={step ? 'regular' : 'light'}
+        color={step?.opponent ? 'text' : 'textMuted'}
+        fitWidth={textWidth}
+      >
+        {step ? formatOpponent(step, textWidth) : unreachedText}
+      </SlideText>
       {step && result !== undefined && (
-        <SlideText size={unit * 0.48} font="numeralBold" color={color} style={styles.result}>
+        <SlideText
+          size={unit * 0.48}
+          font="numeralBold"
+          color={getStageColor(stage)}
+          style={styles.result}
+        >
           {`${OUTCOME_STYLES[step.outcome].mark ?? ''} ${result}`.trim()}
         </SlideText>
       )}
@@ -127,7 +133,7 @@ function StageRow({ stage, size }: { stage: Stage; size: Size }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  path: { backgroundColor: '#0000002e' },
+  path: { backgroundColor: addAlpha(SLIDE_COLORS.text, 0.045) },
   strip: { justifyContent: 'space-evenly' },
   stripStage: { alignItems: 'center', gap: 4 },
   emptyBadge: {
