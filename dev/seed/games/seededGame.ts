@@ -1,56 +1,37 @@
-import type { Game, Odds, Team } from '@rafters/domain/games/game';
+import type { Game, Odds } from '@rafters/domain/games/game';
 import { LEAGUES, type TeamLeagueId } from '@rafters/domain/leagues/leagues';
 
-import { createRandom } from '../random';
+import type { TeamForm } from './seededForm';
 import { getStartMs, type Matchup } from './seededSlate';
 import { GAME_DURATION_MS, simulateGame } from './simulateGame';
 
 interface LeagueProfile {
-  playedCount: number;
   typicalTotal: number;
   maxSpread: number;
   channels: string[];
 }
 
 const PROFILES: Record<TeamLeagueId, LeagueProfile> = {
-  nfl: { playedCount: 14, typicalTotal: 44, maxSpread: 10, channels: ['CBS', 'FOX', 'NBC'] },
-  nba: { playedCount: 38, typicalTotal: 226, maxSpread: 11, channels: ['ESPN', 'NBA TV', 'NBC'] },
-  mlb: { playedCount: 96, typicalTotal: 7, maxSpread: 1, channels: ['FOX', 'TBS', 'MLB.TV'] },
-  nhl: { playedCount: 42, typicalTotal: 5, maxSpread: 1, channels: ['TNT', 'ESPN+'] },
-  wnba: { playedCount: 24, typicalTotal: 163, maxSpread: 9, channels: ['ION', 'ESPN'] },
-  ncaaf: { playedCount: 10, typicalTotal: 52, maxSpread: 20, channels: ['ABC', 'FOX', 'ESPN2'] },
-  ncaab: { playedCount: 16, typicalTotal: 146, maxSpread: 14, channels: ['CBS', 'FS1', 'ESPNU'] },
-  epl: { playedCount: 20, typicalTotal: 2, maxSpread: 1, channels: ['NBC', 'Peacock'] },
-  ucl: { playedCount: 6, typicalTotal: 2, maxSpread: 1, channels: ['Paramount+', 'CBS'] },
-  mls: { playedCount: 22, typicalTotal: 2, maxSpread: 1, channels: ['Apple TV'] },
+  nfl: { typicalTotal: 44, maxSpread: 10, channels: ['CBS', 'FOX', 'NBC'] },
+  nba: { typicalTotal: 226, maxSpread: 11, channels: ['ESPN', 'NBA TV', 'NBC'] },
+  mlb: { typicalTotal: 7, maxSpread: 1, channels: ['FOX', 'TBS', 'MLB.TV'] },
+  nhl: { typicalTotal: 5, maxSpread: 1, channels: ['TNT', 'ESPN+'] },
+  wnba: { typicalTotal: 163, maxSpread: 9, channels: ['ION', 'ESPN'] },
+  ncaaf: { typicalTotal: 52, maxSpread: 20, channels: ['ABC', 'FOX', 'ESPN2'] },
+  ncaab: { typicalTotal: 146, maxSpread: 14, channels: ['CBS', 'FS1', 'ESPNU'] },
+  epl: { typicalTotal: 2, maxSpread: 1, channels: ['NBC', 'Peacock'] },
+  ucl: { typicalTotal: 2, maxSpread: 1, channels: ['Paramount+', 'CBS'] },
+  mls: { typicalTotal: 2, maxSpread: 1, channels: ['Apple TV'] },
 };
 
-/** Indexes in a day's slate. Only baseball's and the college slates are long enough for these. */
+/** Indexes in a day's slate. The delays apply to baseball only. */
 const POSTPONED_INDEX = 9;
 const RAIN_DELAY_INDEX = 10;
 const START_DELAYED_INDEX = 11;
 
-/** Returns a value in [0, 1) that sets the team's record, its odds and its rank in the poll. */
-export function getTeamStrength(league: TeamLeagueId, team: Team): number {
-  return createRandom(`strength ${league} ${team.id}`)();
-}
-
-export function getSeededRecord(league: TeamLeagueId, team: Team): string {
-  const { sport } = LEAGUES[league];
-  const { playedCount } = PROFILES[league];
-  const otherCount = sport === 'soccer' || sport === 'hockey' ? Math.round(playedCount / 7) : 0;
-  const winRate = LEAGUES[league].isCollege
-    ? 0.2 + 0.78 * getTeamStrength(league, team)
-    : 0.3 + 0.45 * getTeamStrength(league, team);
-  const wins = Math.round((playedCount - otherCount) * winRate);
-  const losses = playedCount - otherCount - wins;
-  if (sport === 'soccer') return `${wins}-${otherCount}-${losses}`;
-  return sport === 'hockey' ? `${wins}-${losses}-${otherCount}` : `${wins}-${losses}`;
-}
-
-function createOdds({ league, home, away, index }: Matchup): Odds {
+function createOdds({ league, index }: Matchup, homeEdge: number): Odds {
   const { typicalTotal, maxSpread } = PROFILES[league];
-  const homeEdge = getTeamStrength(league, home) - getTeamStrength(league, away);
+
   const spread = Math.floor(Math.abs(homeEdge) * maxSpread) + 1.5;
   const price = 125 + 5 * Math.round(Math.abs(homeEdge) * 50);
   const isHomeFavored = homeEdge >= 0;
@@ -63,19 +44,25 @@ function createOdds({ league, home, away, index }: Matchup): Odds {
   };
 }
 
-export function createSeededGame(matchup: Matchup, nowMs: number): Game {
+export function createSeededGame(
+  matchup: Matchup,
+  forms: Map<string, TeamForm>,
+  nowMs: number,
+): Game {
   const { league, index } = matchup;
   const startMs = getStartMs(matchup, nowMs);
   const { channels } = PROFILES[league];
+  const [home, away] = [forms.get(matchup.home.id), forms.get(matchup.away.id)];
+  const homeEdge = (home?.winPercentage ?? 0) - (away?.winPercentage ?? 0);
   const simulateAt = (atMs: number): Game => {
     const game = simulateGame({ ...matchup, id: `${matchup.id} ${startMs}`, startMs, nowMs: atMs });
     return {
       ...game,
       id: matchup.id,
-      home: { ...game.home, record: getSeededRecord(league, matchup.home) },
-      away: { ...game.away, record: getSeededRecord(league, matchup.away) },
+      home: { ...game.home, record: home?.record },
+      away: { ...game.away, record: away?.record },
       channel: channels[index % channels.length],
-      odds: game.status === 'scheduled' ? createOdds(matchup) : undefined,
+      odds: game.status === 'scheduled' ? createOdds(matchup, homeEdge) : undefined,
     };
   };
 

@@ -15,12 +15,12 @@ const EVENING_MINUTE = 18 * 60;
 
 const GAME_COUNTS: Record<TeamLeagueId, number> = {
   nfl: 9,
-  nba: 11,
+  nba: 12,
   mlb: 12,
   nhl: 8,
   wnba: 4,
   ncaaf: 14,
-  ncaab: 22,
+  ncaab: 27,
   epl: 5,
   ucl: 6,
   mls: 7,
@@ -28,10 +28,10 @@ const GAME_COUNTS: Record<TeamLeagueId, number> = {
 
 /** The teams that play every day, with the minute of their first start. */
 const FEATURED_TEAMS: { league: TeamLeagueId; abbreviation: string; firstMinute: number }[] = [
-  { league: 'nfl', abbreviation: 'DET', firstMinute: 0 },
-  { league: 'nfl', abbreviation: 'KC', firstMinute: 40 },
-  { league: 'nba', abbreviation: 'BOS', firstMinute: 120 },
-  { league: 'epl', abbreviation: 'ARS', firstMinute: 20 },
+  { league: 'nfl', abbreviation: 'DET', firstMinute: 130 },
+  { league: 'nfl', abbreviation: 'KC', firstMinute: 30 },
+  { league: 'nba', abbreviation: 'BOS', firstMinute: 80 },
+  { league: 'epl', abbreviation: 'ARS', firstMinute: 150 },
 ];
 
 /** A game that is replayed all day, so that every status is on show at any hour. */

@@ -1,4 +1,4 @@
-import { joinDetails } from '../text/formatText';
+import { formatCount, joinDetails } from '../text/formatText';
 import type { Game } from './game';
 import type { TeamResult } from './gameSlides';
 import { formatResult, getScorerLines, getSideOrder } from './gameText';
@@ -8,12 +8,16 @@ export interface GameNote {
   text: string;
 }
 
+function formatGoalCount(score: number): string {
+  return score === 0 ? 'No goals' : formatCount(score, 'goal');
+}
+
 /** Returns what is most worth telling below the score: scorers, last play, last result or venue. */
 export function getGameNotes(game: Game, lastResult?: TeamResult): GameNote[] {
   if (game.goals?.length) {
     return getSideOrder(game).map((side) => ({
       label: game[side].shortName,
-      text: joinDetails(...getScorerLines(game, side)) || 'No goals',
+      text: joinDetails(...getScorerLines(game, side)) || formatGoalCount(game[side].score),
     }));
   }
   if (game.lastPlay) return [{ label: 'Last play', text: game.lastPlay }];

@@ -78,8 +78,10 @@ function getLiveHeading(game: Game): StatusHeading {
   if (statusDetail === 'shootout')
     return { headline: sport === 'soccer' ? 'Penalties' : 'Shootout' };
   // "Delayed" alone is the badge for stale data.
-  if (statusDetail === 'stopped')
-    return { headline: providerText.replace(/^Delayed/, 'Play stopped') };
+  if (statusDetail === 'stopped') {
+    const [reason = '', caption] = providerText.split(', ');
+    return { caption, headline: reason === 'Delayed' ? 'Play stopped' : reason };
+  }
   if (statusDetail === 'other' || !period) return { headline: providerText };
 
   const periodText = formatPeriod(game.league, period);

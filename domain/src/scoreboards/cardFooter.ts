@@ -1,10 +1,11 @@
+import { isDefined } from '../collections/arrays';
 import type { Game } from '../games/game';
 import { formatOccasion, formatStakes, getScorerLines, getSideOrder } from '../games/gameText';
 import { getOddsLines } from '../games/odds';
 import { formatSituation } from '../games/situation';
 import { joinDetails } from '../text/formatText';
 
-function getStatusLines(game: Game): (string | undefined)[] {
+function getStatusWordings(game: Game): (string | undefined)[] {
   const sides = getSideOrder(game);
   const scorers = joinDetails(...sides.flatMap((side) => getScorerLines(game, side)));
   const records = joinDetails(
@@ -13,7 +14,7 @@ function getStatusLines(game: Game): (string | undefined)[] {
   const situation = formatSituation(game);
   switch (game.status) {
     case 'scheduled':
-      return [...getOddsLines(game), formatOccasion(game), game.venue, records];
+      return [...getOddsLines(game), game.note, game.venue, records];
     case 'live':
       return [joinDetails(situation, game.lastPlay), situation, scorers, records];
     case 'final':
@@ -23,12 +24,17 @@ function getStatusLines(game: Game): (string | undefined)[] {
   }
 }
 
-/** Returns the texts for a card's last line, best first. The card shows the first that fits. */
-export function getFooterCandidates(game: Game): string[] {
+/**
+ * Returns a card's footer: the round and series of a knockout game, then a line for its status.
+ * Each line is its most informative wording that satisfies `isFitting`, so none is cut short.
+ */
+export function getFooterLines(game: Game, isFitting: (text: string) => boolean): string[] {
   const stakes = formatStakes(game);
   const round = game.isPostseason || game.leg ? formatOccasion(game) : undefined;
-  const knockoutLines = [joinDetails(round, stakes), stakes, round];
-  return [...knockoutLines, ...getStatusLines(game), game.venue].filter((text): text is string =>
-    Boolean(text),
-  );
+  return [
+    [joinDetails(round, stakes), stakes, round],
+    [...getStatusWordings(game), game.venue],
+  ]
+    .map((wordings) => wordings.find((text) => text && isFitting(text)))
+    .filter(isDefined);
 }

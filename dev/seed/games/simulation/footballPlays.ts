@@ -43,7 +43,7 @@ function simulateSnap(drive: Drive, simulation: Simulation): Snap {
     return { drive: nextDrive, points: 0, description: `${shortName} punt, fair catch.` };
   }
 
-  const gain = Math.floor(simulation.random() ** 2.6 * 21);
+  const gain = Math.floor(simulation.random() ** 2.4 * 24);
   const yards = drive.yards + gain;
   if (yards >= 100) {
     const description = `Touchdown, ${shortName}. The extra point is good.`;

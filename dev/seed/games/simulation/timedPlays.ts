@@ -41,7 +41,7 @@ function createPlay(simulation: Simulation, outcomes: Outcome[], period: number)
 export function simulateTimedPlays(simulation: Simulation): Play[] {
   const { sport, periodCount } = LEAGUES[simulation.league];
   const isHockey = sport === 'hockey';
-  const playSeconds = isHockey ? 21 : 13;
+  const playSeconds = isHockey ? 21 : 14;
   const plays: Play[] = [];
   for (let period = 1; period <= periodCount || isTied(plays); period++) {
     if (period > 1) plays.push(...createBreak(period - 1, periodCount));

@@ -14,9 +14,9 @@ export async function readPoll(
     : undefined;
 }
 
-/** Joins by team id, because the rank in a scoreboard event can be the playoff committee's. */
+/** Joins by team id. Without a poll, the games keep the AP ranks that their source knew. */
 export function addApRanks(games: Game[], poll: Poll | undefined): Game[] {
-  if (!poll) return games;
+  if (!poll?.ranks.length) return games;
   const ranksByTeamId = new Map(poll.ranks.map(({ team, rank }) => [team.id, rank]));
   return games.map((game) => ({
     ...game,

@@ -13,7 +13,7 @@ import { reconcileGames } from './reconcileGames';
 /** A capture group that matches any `TeamLeagueId`. */
 export const LEAGUE_PATTERN = `(${TEAM_LEAGUE_IDS.join('|')})`;
 
-/** The games that start on the US Eastern `date`, in start order and without AP ranks. */
+/** The games that start on the US Eastern `date`, in start order. */
 export function getDayKey(league: TeamLeagueId, date: CalendarDate): FeedKey<GameList> {
   return `games/${league}/${date}`;
 }

@@ -23,22 +23,24 @@ function hasPoints(game: Game): boolean {
 
 /**
  * Returns `games` with the previous version of each game that regressed. A lower score in a live
- * game is a correction and is accepted. Throws when a live game regressed and no other is live:
+ * game is a correction and is accepted. Throws when every live game regressed:
  * the feed then keeps its last value with its `fetchedAt`, and becomes stale if that continues.
  */
 export function reconcileGames(
-  previousGames: readonly Game[] | undefined,
+  previousGames: readonly Game[] | undefined = [],
   games: readonly Game[],
   nowMs: number,
 ): Game[] {
   const gamesById = new Map(games.map((game) => [game.id, game]));
-  const regressedGames = (previousGames ?? []).filter((previous) =>
+  const regressedGames = previousGames.filter((previous) =>
     isRegression(previous, gamesById.get(previous.id), nowMs),
   );
-  const isLive = (game: Game): boolean => game.status === 'live';
-  const regressedLiveGame = regressedGames.find(isLive);
-  if (regressedLiveGame && !games.some(isLive)) {
-    throw new Error(`Implausible response: live game ${regressedLiveGame.id} is missing or reset`);
+  const regressedIds = new Set(regressedGames.map((game) => game.id));
+  const liveGames = [...previousGames, ...games].filter((game) => game.status === 'live');
+  if (liveGames.length > 0 && liveGames.every((game) => regressedIds.has(game.id))) {
+    throw new Error(
+      `Implausible response: games ${[...regressedIds].join(', ')} are missing or reset`,
+    );
   }
   for (const previous of regressedGames) gamesById.set(previous.id, previous);
   return [...gamesById.values()];

@@ -3,6 +3,7 @@ import { getGameNotes } from '@rafters/domain/games/gameNotes';
 import type { TeamResult } from '@rafters/domain/games/gameSlides';
 import { formatStakes } from '@rafters/domain/games/gameText';
 import { getLineScore } from '@rafters/domain/games/lineScore';
+import { getMatchTimeline } from '@rafters/domain/games/matchTimeline';
 import { getOddsEntries } from '@rafters/domain/games/odds';
 import { getPossession } from '@rafters/domain/games/situation';
 import type { LayoutShape } from '@rafters/domain/slides/layout';
@@ -15,50 +16,51 @@ import { Box, Row } from '../shared/Box';
 import { useSlideLayout } from '../shared/slideEnvironment';
 import { SlideText } from '../shared/SlideText';
 import { FieldStrip } from './FieldStrip';
-import { getLineScoreWidth, LineScore } from './LineScore';
-import { getOddsPanelWidth, OddsPanel } from './OddsPanel';
+import { countPanels, GamePanels, type PanelContent } from './GamePanels';
 import { StackedMatchup } from './StackedMatchup';
-import { TextPanel } from './TextPanel';
+import { TimelineStrip } from './TimelineStrip';
 import { WideMatchup } from './WideMatchup';
 
-const HEIGHTS: Record<LayoutShape, { field: number; panel: number; stakes: number }> = {
-  wide: { field: 130, panel: 168, stakes: 68 },
-  compact: { field: 92, panel: 148, stakes: 52 },
-  tall: { field: 104, panel: 168, stakes: 64 },
+/** The least height of each band. Panels grow when no strip takes the room. */
+const HEIGHTS: Record<LayoutShape, { strip: number; panel: number; stakes: number }> = {
+  wide: { strip: 130, panel: 168, stakes: 68 },
+  compact: { strip: 92, panel: 148, stakes: 52 },
+  tall: { strip: 104, panel: 168, stakes: 64 },
 };
+const PANEL_GROWTH_RATIO = 1.22;
+/** Below this content height, a phone held upright has no room for larger panels. */
+const MIN_ROOMY_TALL_HEIGHT = 1300;
 
-/** One game over the whole content area: the matchup, and below it the detail that its sport has. */
-export function GameDetail({
-  game,
-  lastResult,
-}: {
+interface GameDetailProps {
   game: Game;
   lastResult?: TeamResult;
-}): ReactElement {
+}
+
+/** One game over the whole content area: the matchup, and below it the detail that its sport has. */
+export function GameDetail({ game, lastResult }: GameDetailProps): ReactElement {
   const { shape, contentWidth, contentHeight, gap } = useSlideLayout();
   const heights = HEIGHTS[shape];
   const isTall = shape === 'tall';
   const stakes = formatStakes(game);
   const possession = getPossession(game);
-  const notes = getGameNotes(game, lastResult);
-  const columns = getLineScore(game);
-  const odds = getOddsEntries(game);
+  const timeline = getMatchTimeline(game);
+  const hasStrip = possession !== undefined || timeline !== undefined;
+  const panels: PanelContent = {
+    notes: getGameNotes(game, lastResult),
+    columns: getLineScore(game),
+    odds: getOddsEntries(game),
+  };
 
-  // A game has a line score or odds, never both. That table is beside the notes, or below them.
-  const hasTable = columns.length > 0 || odds.length > 0;
-  const idealTableWidth = columns.length > 0 ? getLineScoreWidth(columns) : getOddsPanelWidth(odds);
-  const isSharingRow = !isTall && hasTable && notes.length > 0;
-  const tableWidth = isSharingRow ? Math.min(idealTableWidth, contentWidth * 0.62) : contentWidth;
-  const notesWidth = isSharingRow ? contentWidth - tableWidth - gap : contentWidth;
-  const noteWidth = isTall ? contentWidth : (notesWidth + gap) / notes.length - gap;
-  const panelCount = notes.length + Number(hasTable);
-  const panelRowCount = isTall ? panelCount : Math.min(panelCount, 1);
+  const isRoomy = isTall ? contentHeight >= MIN_ROOMY_TALL_HEIGHT : shape === 'wide' && !hasStrip;
+  const panelHeight = heights.panel * (isRoomy ? PANEL_GROWTH_RATIO : 1);
+  const panelRowCount = isTall ? countPanels(panels) : Math.min(countPanels(panels), 1);
   const matchupHeight =
     contentHeight -
     (stakes ? heights.stakes + gap : 0) -
-    (possession ? heights.field + gap : 0) -
-    panelRowCount * (heights.panel + gap);
+    (hasStrip ? heights.strip + gap : 0) -
+    panelRowCount * (panelHeight + gap);
   const Matchup = isTall ? StackedMatchup : WideMatchup;
+  const stripSize = { width: contentWidth, height: heights.strip };
 
   return (
     // The key keeps a score from pulsing when the slide moves on to another game.
@@ -71,27 +73,9 @@ export function GameDetail({
           </SlideText>
         </Row>
       )}
-      {possession && (
-        <FieldStrip
-          game={game}
-          possession={possession}
-          width={contentWidth}
-          height={heights.field}
-        />
-      )}
-      {panelCount > 0 && (
-        <Box style={{ flexDirection: isTall ? 'column' : 'row', gap }}>
-          {notes.map((note, index) => (
-            <TextPanel key={index} {...note} width={noteWidth} height={heights.panel} />
-          ))}
-          {columns.length > 0 && (
-            <LineScore game={game} columns={columns} width={tableWidth} height={heights.panel} />
-          )}
-          {odds.length > 0 && (
-            <OddsPanel entries={odds} width={tableWidth} height={heights.panel} />
-          )}
-        </Box>
-      )}
+      {possession && <FieldStrip game={game} possession={possession} {...stripSize} />}
+      {timeline && <TimelineStrip game={game} timeline={timeline} {...stripSize} />}
+      {panelRowCount > 0 && <GamePanels game={game} content={panels} height={panelHeight} />}
     </Box>
   );
 }

@@ -9,8 +9,8 @@ import { SlideText } from '../shared/SlideText';
 const SIDES: Side[] = ['away', 'home'];
 const TEAM_COLUMN_WIDTH = 104;
 const PADDING = 26;
-const COLUMN_WIDTH = 78;
-const INNING_COLUMN_WIDTH = 54;
+const COLUMN_WIDTH = 88;
+const INNING_COLUMN_WIDTH = 62;
 
 /** Returns the width at which the table reads best beside another panel. */
 export function getLineScoreWidth(columns: LineScoreColumn[]): number {
@@ -27,10 +27,14 @@ interface LineScoreProps {
 
 export function LineScore({ game, columns, width, height }: LineScoreProps): ReactElement {
   const columnWidth = (width - 2 * PADDING - TEAM_COLUMN_WIDTH) / columns.length;
-  const size = Math.min(height * 0.25, columnWidth * 0.82);
-  const rowStyle = [styles.cell, { height: height * 0.29 }];
+  const rowHeight = height * 0.28;
+  const size = Math.min(height * 0.23, columnWidth * 0.74);
+  const rowStyle = [styles.cell, { height: rowHeight }];
   return (
-    <Panel style={[styles.table, { width, height }]} testID="line-score">
+    <Panel
+      style={[styles.table, { width, height, paddingBottom: height * 0.11 }]}
+      testID="line-score"
+    >
       <Box style={styles.teamColumn}>
         {SIDES.map((side) => (
           <Box key={side} style={rowStyle}>
@@ -42,7 +46,7 @@ export function LineScore({ game, columns, width, height }: LineScoreProps): Rea
       </Box>
       {columns.map((column) => (
         <Box key={column.label} style={styles.column}>
-          <SlideText size={size * 0.66} font="numeral" color="textMuted">
+          <SlideText size={size * 0.62} font="numeral" color="textMuted">
             {column.label}
           </SlideText>
           {SIDES.map((side) => (
@@ -67,7 +71,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingHorizontal: PADDING,
-    paddingBottom: 13,
   },
   teamColumn: { width: TEAM_COLUMN_WIDTH },
   column: { flex: 1, alignItems: 'center' },

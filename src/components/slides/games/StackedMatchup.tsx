@@ -36,7 +36,7 @@ function TeamRow({ game, side, height }: { game: Game; side: Side; height: numbe
         <TeamName
           game={game}
           side={side}
-          size={isStarted ? 62 : 84}
+          maxSize={isStarted ? 62 : 84}
           width={nameWidth}
           isUppercase
         />

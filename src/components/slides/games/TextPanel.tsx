@@ -12,7 +12,7 @@ const PADDING = 32;
 const LABEL_SIZE = 26;
 /** The label's line with the panel's vertical padding. */
 const RESERVED_HEIGHT = 56;
-const TEXT_SIZES = [42, 36, 32, 28, MIN_FONT_SIZE];
+const TEXT_SIZES = [48, 42, 36, 32, 28, MIN_FONT_SIZE];
 /** Wrapping leaves part of each line empty. */
 const LINE_FILL_RATIO = 0.9;
 
@@ -21,10 +21,11 @@ interface TextPanelProps {
   text: string;
   width: number;
   height: number;
+  align: 'left' | 'center';
 }
 
 /** A labelled sentence at the largest size that fits. */
-export function TextPanel({ label, text, width, height }: TextPanelProps): ReactElement {
+export function TextPanel({ label, text, width, height, align }: TextPanelProps): ReactElement {
   const textWidth = width - 2 * PADDING;
   const getLineCount = (size: number): number =>
     Math.floor((height - RESERVED_HEIGHT) / (size * getLineHeightRatio('light')));
@@ -35,10 +36,16 @@ export function TextPanel({ label, text, width, height }: TextPanelProps): React
     ) ?? MIN_FONT_SIZE;
   return (
     <Panel style={[styles.panel, { width, height }]}>
-      <SlideText size={LABEL_SIZE} color="textSecondary" isUppercase fitWidth={textWidth}>
+      <SlideText
+        size={LABEL_SIZE}
+        color="textSecondary"
+        isUppercase
+        align={align}
+        fitWidth={textWidth}
+      >
         {label}
       </SlideText>
-      <SlideText size={size} font="light" maxLines={getLineCount(size)}>
+      <SlideText size={size} font="light" align={align} maxLines={getLineCount(size)}>
         {text}
       </SlideText>
     </Panel>

@@ -19,11 +19,29 @@ import { TeamName } from './TeamName';
 const DESIGN_WIDTH = 1744;
 const DESIGN_HEIGHT = 460;
 
-const COLUMNS = {
-  started: { team: 350, status: 320, badge: 250, name: 64, headline: 124 },
-  notStarted: { team: 560, status: 600, badge: 330, name: 84, headline: 190 },
+/** Widths of the team and status columns, with the sizes of what they hold. */
+interface Columns {
+  team: number;
+  status: number;
+  badge: number;
+  name: number;
+  headline: number;
+}
+
+const NO_SCORE_COLUMNS: Columns = { team: 560, status: 600, badge: 330, name: 84, headline: 190 };
+const SHORT_SCORE_COLUMNS: Columns = {
+  team: 420,
+  status: 400,
+  badge: 290,
+  name: 72,
+  headline: 140,
 };
-type Columns = typeof COLUMNS.started;
+const LONG_SCORE_COLUMNS: Columns = { team: 350, status: 320, badge: 250, name: 64, headline: 124 };
+
+function getColumns(game: Game): Columns {
+  if (!hasStarted(game)) return NO_SCORE_COLUMNS;
+  return Math.max(game.home.score, game.away.score) < 10 ? SHORT_SCORE_COLUMNS : LONG_SCORE_COLUMNS;
+}
 
 interface ColumnProps {
   game: Game;
@@ -42,8 +60,8 @@ function TeamColumn({ game, side, columns, zoom }: ColumnProps & { side: Side })
         <TeamName
           game={game}
           side={side}
-          size={columns.name * zoom}
-          width={width - 12}
+          maxSize={columns.name * zoom}
+          width={width - 24}
           isUppercase
         />
       </Row>
@@ -86,7 +104,7 @@ function StatusColumn({ game, columns, zoom }: ColumnProps): ReactElement {
         size={columns.headline * zoom}
         font="numeralBold"
         color={getStatusColor(game)}
-        fitWidth={width * 0.86}
+        fitWidth={width * 0.8}
       >
         {headline}
       </SlideText>
@@ -116,8 +134,8 @@ function StatusColumn({ game, columns, zoom }: ColumnProps): ReactElement {
 export function WideMatchup({ game, height }: { game: Game; height: number }): ReactElement {
   const { contentWidth } = useSlideLayout();
   const isStarted = hasStarted(game);
-  const columns = isStarted ? COLUMNS.started : COLUMNS.notStarted;
-  const designHeight = DESIGN_HEIGHT * (columns.badge / COLUMNS.started.badge);
+  const columns = getColumns(game);
+  const designHeight = DESIGN_HEIGHT * (columns.badge / LONG_SCORE_COLUMNS.badge);
   const zoom = Math.min(contentWidth / DESIGN_WIDTH, height / designHeight);
   const scoreWidth = (contentWidth - (2 * columns.team + columns.status) * zoom) / 2;
   const scoreSize = Math.min(height * 0.72, 420 * zoom, scoreWidth / measureScores(game));

@@ -1,16 +1,17 @@
 import type { Game } from '@rafters/domain/games/game';
 import { getSideOrder } from '@rafters/domain/games/gameText';
-import { getFooterCandidates } from '@rafters/domain/scoreboards/cardFooter';
+import { getFooterLines } from '@rafters/domain/scoreboards/cardFooter';
 import { MIN_FONT_SIZE, type Size } from '@rafters/domain/slides/layout';
 import { measureText } from '@rafters/domain/text/measureText';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SLIDE_COLORS } from '@/constants/colors';
+import { getLineHeightRatio } from '@/constants/fonts';
 import { mixColors } from '@/utils/color';
 import { getMatchupTints } from '@/utils/teamColors';
 
-import { Box, Panel, Row } from '../shared/Box';
+import { Box, Panel } from '../shared/Box';
 import { Gradient } from '../shared/Gradient';
 import { SlideText } from '../shared/SlideText';
 import { CardStatus } from './CardStatus';
@@ -20,6 +21,7 @@ import { CardTeamColumn, CardTeamRow } from './CardTeam';
 const DESIGN_HEIGHT = 424;
 /** A card with this height puts its teams side by side, where rows would leave it half empty. */
 const MIN_COLUMNS_HEIGHT = 540;
+const MIN_TWO_LINE_FOOTER_HEIGHT = 340;
 const TINT_RATIO = 0.45;
 
 export function GameCard({ game, width, height }: Size & { game: Game }): ReactElement {
@@ -27,10 +29,13 @@ export function GameCard({ game, width, height }: Size & { game: Game }): ReactE
   const padding = Math.max(24, 32 * zoom);
   const innerWidth = width - 2 * padding;
   const statusHeight = Math.max(58, 92 * zoom);
-  const footerText = getFooterCandidates(game).find(
+  const footerSize = Math.max(26, 30 * zoom);
+  const footerLines = getFooterLines(
+    game,
     (text) => measureText(text, 'light') * MIN_FONT_SIZE <= innerWidth,
-  );
-  const footerHeight = footerText ? Math.max(54, 84 * zoom) : padding / 2;
+  ).slice(0, height >= MIN_TWO_LINE_FOOTER_HEIGHT ? 2 : 1);
+  const footerHeight =
+    footerLines.length * footerSize * getLineHeightRatio('light') + (zoom < 0.8 ? 20 : 40);
   const teamsHeight = height - statusHeight - footerHeight - 14 * zoom;
 
   const sides = getSideOrder(game);
@@ -70,18 +75,19 @@ export function GameCard({ game, width, height }: Size & { game: Game }): ReactE
           ),
         )}
       </Box>
-      <Row style={[{ height: footerHeight }, footerText !== undefined && styles.footer]}>
-        {footerText !== undefined && (
+      <Box style={[{ height: footerHeight }, footerLines.length > 0 && styles.footer]}>
+        {footerLines.map((line) => (
           <SlideText
-            size={Math.max(26, 30 * zoom)}
+            key={line}
+            size={footerSize}
             font="light"
             color="textSecondary"
             fitWidth={innerWidth}
           >
-            {footerText}
+            {line}
           </SlideText>
-        )}
-      </Row>
+        ))}
+      </Box>
     </Panel>
   );
 }
@@ -90,5 +96,5 @@ const styles = StyleSheet.create({
   status: { justifyContent: 'center' },
   teams: { flex: 1 },
   columns: { flexDirection: 'row' },
-  footer: { borderTopWidth: 2, borderColor: SLIDE_COLORS.separator },
+  footer: { justifyContent: 'center', borderTopWidth: 2, borderColor: SLIDE_COLORS.separator },
 });

@@ -35,13 +35,23 @@ export const competitorSchema = z.object({
   linescores: lenient(z.array(scoreSchema)),
   shootoutScore: lenient(scoreSchema),
   aggregateScore: lenient(scoreSchema),
+  curatedRank: lenient(z.object({ current: z.int().min(1).max(25) })),
   hits: lenient(countSchema),
   errors: lenient(countSchema),
 });
 export type Competitor = z.infer<typeof competitorSchema>;
 
+interface CompetitorContext {
+  hasStarted: boolean;
+  /** Whether `curatedRank` is the AP rank in this event. */
+  hasApRanks: boolean;
+}
+
 /** Returns undefined when `hasStarted` and the score is malformed, which must never read as 0. */
-export function toGameTeam(competitor: Competitor, hasStarted: boolean): GameTeam | undefined {
+export function toGameTeam(
+  competitor: Competitor,
+  { hasStarted, hasApRanks }: CompetitorContext,
+): GameTeam | undefined {
   const { team, score } = competitor;
   const isPlaceholder = team.id.startsWith('-') || PLACEHOLDER_NAME_PATTERN.test(team.name);
   const beforeStart: GameTeam = {
@@ -49,6 +59,7 @@ export function toGameTeam(competitor: Competitor, hasStarted: boolean): GameTea
     score: 0,
     isPlaceholder: isPlaceholder || undefined,
     record: competitor.records ?? competitor.record,
+    apRank: hasApRanks ? competitor.curatedRank?.current : undefined,
     aggregateScore: competitor.aggregateScore,
   };
   if (!hasStarted) return beforeStart;

@@ -17,6 +17,7 @@ import { textSchema } from './teamSchema';
 
 const REGULAR_SEASON_TYPE = 2;
 const POSTSEASON_TYPE = 3;
+const FIRST_COMMITTEE_POLL_WEEK = 10;
 
 const broadcastSchema = z.object({
   names: lenient(z.array(textSchema)),
@@ -56,6 +57,13 @@ const rawEventSchema = z.object({
   competitions: z.tuple([competitionSchema], z.unknown()),
 });
 type RawEvent = z.infer<typeof rawEventSchema>;
+
+/** An event's rank is a seed in the postseason, and the playoff committee's late in football's. */
+function hasApRanks(league: GameLeagueId, { season, week }: RawEvent): boolean {
+  if (season?.type !== REGULAR_SEASON_TYPE) return false;
+  const isEarlySeason = week !== undefined && week.number < FIRST_COMMITTEE_POLL_WEEK;
+  return league === 'ncaab' || (league === 'ncaaf' && isEarlySeason);
+}
 
 function toSeries({ series }: Competition, { home, away }: Game): Series | undefined {
   const getWins = (teamId: string): number =>
@@ -112,7 +120,9 @@ function toGame(league: GameLeagueId, event: RawEvent): Game | undefined {
   const hasStarted = statusFields?.status === 'live' || statusFields?.status === 'final';
   const [home, away] = ['home', 'away'].map((side) => {
     const competitor = competition.competitors.find(({ homeAway }) => homeAway === side);
-    return competitor && toGameTeam(competitor, hasStarted);
+    return (
+      competitor && toGameTeam(competitor, { hasStarted, hasApRanks: hasApRanks(league, event) })
+    );
   });
   if (!statusFields || !home || !away) return undefined;
 
