@@ -57,7 +57,7 @@ export interface GolferListing extends Golfer {
 }
 
 export interface GolferDirectory {
-  /** This week's fields in leaderboard order, then the rest of the tour. */
+  /** This week's fields, then the rest of the tour. Scores do not reorder it under a finger. */
   golfers: GolferListing[];
   /** This week's events; null when the leaderboard is unavailable. */
   events: (GolfEventSummary & { hasField: boolean })[] | null;

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections/arrays';
+import { deduplicateBy } from '../collections/arrays';
 import { formatEventName, getEventSummary, getMatchGolfers, isCurrentEvent } from './events';
 import type { Golfer, GolfEvent } from './golf';
 import type { GolferDirectory, GolferListing } from './golfFeeds';
@@ -24,12 +24,20 @@ export function buildGolferDirectory(
   nowMs: number,
 ): GolferDirectory {
   const currentEvents = events?.filter((event) => isCurrentEvent(event, nowMs));
+  const appearances = new Map(
+    currentEvents?.flatMap(listField).map(({ id, appearance }) => [id, appearance]),
+  );
   const fieldGolfers = (events ?? [])
     .flatMap(listField)
-    .map(({ id, name, country }) => ({ id, name, country }));
-  const listings = [...(currentEvents ?? []).flatMap(listField), ...tourGolfers, ...fieldGolfers];
+    .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+  const golfers = deduplicateBy([...tourGolfers, ...fieldGolfers], ({ id }) => id).map(
+    ({ id, name, country }) => ({ id, name, country, appearance: appearances.get(id) }),
+  );
   return {
-    golfers: [...groupBy(listings, ({ id }) => id).values()].flatMap((group) => group.slice(0, 1)),
+    golfers: [
+      ...golfers.filter(({ appearance }) => appearance),
+      ...golfers.filter(({ appearance }) => !appearance),
+    ],
     events:
       currentEvents?.map((event) => ({
         ...getEventSummary(event),

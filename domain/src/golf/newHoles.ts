@@ -1,6 +1,7 @@
 import { isDefined } from '../collections/arrays';
 import type { PlayedHole } from './golf';
 import type { GolfScorecard } from './golfFeeds';
+import { countPlayedHoles } from './scoring';
 
 export interface NewHole extends PlayedHole {
   round: number;
@@ -17,7 +18,9 @@ export function getNewHoles(previous: GolfScorecard, next: GolfScorecard): NewHo
 
   const { round, holes, pars } = latestRound;
   const previousRound = previous.rounds.find((candidate) => candidate.round === round);
-  if (previousRound && !previousRound.holes.some(isDefined)) return [];
+  // The leaderboard can list a round before its holes arrive, by one hole or by a whole outage.
+  const hadOnlyTotals = previousRound !== undefined && countPlayedHoles(previousRound.holes) === 0;
+  if (hadOnlyTotals && countPlayedHoles(holes) > 1) return [];
 
   return holes.flatMap((strokes, index) =>
     strokes === null || isDefined(previousRound?.holes[index])

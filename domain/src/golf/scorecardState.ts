@@ -29,7 +29,7 @@ export function getScorecardState({ event, entry, rounds }: StrokePlayScorecard)
   if (hasStartedRound && latestRound.isComplete)
     return latestRound.round === event.roundCount ? 'finished' : 'roundFinished';
   if (event.status === 'suspended') return 'suspended';
-  if (hasStartedRound || status === 'playing') return 'playing';
+  if (hasStartedRound) return 'playing';
   return latestRound ? 'betweenRounds' : 'beforeStart';
 }
 

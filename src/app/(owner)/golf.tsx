@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { GolfPicker } from '@/components/golf/GolfPicker';
 
 export default function GolfRoute(): ReactElement {
-  return <Screen title="Golf">{null}</Screen>;
+  return <GolfPicker />;
 }

@@ -84,8 +84,9 @@ export function parseEntry(
   const { period = 1, thru = 0, type } = espnStatus;
   const lines = (competitor.linescores ?? []).filter((line) => line !== undefined);
   const playoffLine = lines.find((line) => line.period === roundCount + 1);
+  const hasExited = type.name === 'STATUS_CUT' || EXIT_STATUSES.has(type.shortDetail ?? '');
   // In a playoff, `thru`, `startHole` and `teeTime` describe the extra holes.
-  const isInPlayoff = espnStatus.playoff ?? period > roundCount;
+  const isInPlayoff = !hasExited && (espnStatus.playoff ?? period > roundCount);
   const status = isInPlayoff ? 'finished' : getEntryStatus(espnStatus);
 
   const rounds = lines
@@ -98,7 +99,6 @@ export function parseEntry(
       return { round, strokes, toPar, isComplete };
     });
 
-  const hasExited = type.name === 'STATUS_CUT' || EXIT_STATUSES.has(type.shortDetail ?? '');
   return {
     id,
     golfers: roster ?? [athlete ?? { id, name: team?.displayName ?? '' }],

@@ -46,6 +46,14 @@ function describeNextRound({ entry }: StrokePlayScorecard, clock: Clock): string
   );
 }
 
+function describeSuspension({ entry }: StrokePlayScorecard, clock: Clock): string {
+  const teeTimeMs = Date.parse(entry.teeTimeUtc ?? '');
+  return joinDetails(
+    'Play suspended',
+    teeTimeMs > clock.nowMs && `Tee time ${formatDayAndTime(teeTimeMs, clock)}`,
+  );
+}
+
 function describeWithdrawal(scorecard: StrokePlayScorecard): string {
   const round = scorecard.rounds.at(-1);
   if (!round) return 'Withdrew before the start';
@@ -82,7 +90,7 @@ export function getScorecardNotice(
     case 'betweenRounds':
       return createNotice('time', describeNextRound(scorecard, clock), 'text');
     case 'suspended':
-      return createNotice('pause-circle', 'Play suspended', 'warning');
+      return createNotice('pause-circle', describeSuspension(scorecard, clock), 'warning');
     case 'playoff':
       return createNotice('flame', describePlayoff(scorecard.entry.playoffHoles), 'negativeFill');
     case 'winner':

@@ -1,7 +1,7 @@
 import { HOLE_COUNT } from '@rafters/domain/golf/golf';
 import type { StrokePlayScorecard } from '@rafters/domain/golf/golfFeeds';
 import { getThru, type ScorecardState } from '@rafters/domain/golf/scorecardState';
-import { formatPosition, formatToPar } from '@rafters/domain/golf/scoring';
+import { formatPosition, formatToPar, isActiveEntry } from '@rafters/domain/golf/scoring';
 import { type Clock, formatDay, formatTime } from '@rafters/domain/time/formatTime';
 import { getCalendarDate } from '@rafters/domain/time/zonedTime';
 
@@ -33,8 +33,8 @@ export function getScorecardStats(
   state: ScorecardState,
   clock: Clock,
 ): ScorecardStat[] {
-  if (state === 'beforeStart') return getTeeTimeStats(scorecard, clock);
   const { event, entry, rounds } = scorecard;
+  if (rounds.length === 0 && isActiveEntry(entry)) return getTeeTimeStats(scorecard, clock);
   const createScoreStat = (label: string, toPar: number | null): ScorecardStat => ({
     label,
     value: formatToPar(toPar, event.format),
@@ -46,7 +46,7 @@ export function getScorecardStats(
   const thru = getThru(scorecard);
   const roundStats = round && [
     createScoreStat(isToday ? 'Today' : `Round ${round.round}`, round.toPar),
-    ...(isToday || !round.isComplete
+    ...(isToday || (!round.isComplete && thru > 0)
       ? [{ label: 'Thru', value: thru === HOLE_COUNT ? 'F' : `${thru}` }]
       : []),
   ];
