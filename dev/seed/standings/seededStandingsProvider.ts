@@ -4,6 +4,7 @@ import { rankByRecord } from '@rafters/domain/standings/rankTeams';
 import type { GroupLabel, Standings, TeamStanding } from '@rafters/domain/standings/standings';
 import type { StandingsProvider } from '@rafters/functions/feeds/standings/standingsProvider';
 
+import { getSeededWorldCupStandings } from '../worldCup/seededWorldCupProvider';
 import { getSeededClinch, getSeededZone } from './seededMarks';
 import { getSeededSeason } from './seededSeasons';
 import { type SimulatedTeam, simulateSeason } from './simulateSeason';
@@ -66,7 +67,9 @@ export function createSeededStandingsProvider(getNowMs: () => number): Standings
   return {
     getStandings: (league) =>
       Promise.resolve(
-        league === 'world-cup' ? { groups: [] } : getSeededStandings(league, getNowMs()),
+        league === 'world-cup'
+          ? getSeededWorldCupStandings(getNowMs())
+          : getSeededStandings(league, getNowMs()),
       ),
   };
 }
