@@ -8,6 +8,7 @@ test('following a league shows its standings, in the grouping that the owner cho
   publishFeed,
 }) => {
   await publishFeed('scoreboard/nba', { games: [] });
+  await publishFeed('playoffs/nba', { matchups: [] });
   await publishFeed(
     'standings/nba',
     buildStandings('nba', [

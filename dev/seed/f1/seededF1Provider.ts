@@ -29,17 +29,15 @@ const PACE_SPREAD = 9;
 /** The order drifts from one random order to another as `progress` goes from 0 to 1. */
 function getPositions(seed: string, progress: number): DriverPosition[] {
   const random = createRandom(seed);
-  return DRIVERS.map(([driver, country], index) => ({
+  return DRIVERS.map((driver, index) => ({
     driver,
-    country,
     pace: index + PACE_SPREAD * (random() * (1 - progress) + random() * progress),
   }))
     .sort((first, second) => first.pace - second.pace)
-    .map(({ driver, country }, index) => ({
+    .map(({ driver }, index) => ({
       pos: index + 1,
       driver,
       shortName: driver.replace(/^(.)\S*/, '$1.'),
-      country,
     }));
 }
 

@@ -6,7 +6,6 @@ export interface DriverPosition {
   driver: string;
   /** "M. Verstappen". */
   shortName: string;
-  country?: string;
   flagUrl?: string;
 }
 

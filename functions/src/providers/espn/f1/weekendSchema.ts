@@ -26,16 +26,13 @@ const positionSchema = z
     athlete: z.object({
       displayName: textSchema,
       shortName: lenient(textSchema),
-      flag: lenient(
-        z.object({ href: lenient(z.url({ protocol: /^https$/ })), alt: lenient(textSchema) }),
-      ),
+      flag: lenient(z.object({ href: lenient(z.url({ protocol: /^https$/ })) })),
     }),
   })
   .transform(({ order, athlete }): DriverPosition => ({
     pos: order,
     driver: athlete.displayName,
     shortName: athlete.shortName ?? athlete.displayName,
-    country: athlete.flag?.alt,
     flagUrl: athlete.flag?.href,
   }));
 
