@@ -56,5 +56,6 @@ export const playoffsScenarios: Scenario[] = [
   createScenario('nfl', 'super-bowl', { roundId: 'final', dayOffset: 0, hour: 20 }, [-1]),
   createScenario('ucl', 'second-legs', { roundId: 'first', dayOffset: 13, hour: 16 }, [0, 1]),
   createScenario('ucl', 'semifinals', { roundId: 'semifinal', dayOffset: 5, hour: 12 }),
+  createScenario('ucl', 'champion', { roundId: 'final', dayOffset: 1, hour: 12 }),
   createScenario('ucl', 'before-final', { roundId: 'final', dayOffset: -1, hour: 12 }, [0, 1]),
 ];

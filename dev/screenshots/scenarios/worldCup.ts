@@ -2,6 +2,7 @@ import type { Slide } from '@rafters/domain/slides/buildSlides';
 import { getStandingsKey } from '@rafters/domain/standings/standings';
 
 import { createContent } from '../../seed/createContent';
+import { GAME_DURATION_MS } from '../../seed/games/simulateGame';
 import {
   getSeededWorldCupStandings,
   simulateWorldCup,
@@ -29,7 +30,15 @@ function createScenario(
   };
 }
 
-const championId = simulateWorldCup(Date.parse(DEFAULT_SCENARIO_TIME))
+const finishedMatches = simulateWorldCup(Date.parse(DEFAULT_SCENARIO_TIME));
+
+/** Returns a time in the extra time of the first match that went to penalties. */
+function getExtraTime(): string {
+  const match = finishedMatches.find(({ game }) => game.home.shootoutScore !== undefined);
+  return new Date(Date.parse(match?.game.startUtc ?? '') + 0.9 * GAME_DURATION_MS).toISOString();
+}
+
+const championId = finishedMatches
   .flatMap(({ stage, game }) => (stage === 'final' ? [game.home, game.away] : []))
   .find(({ isWinner }) => isWinner)?.id;
 
@@ -37,6 +46,7 @@ export const worldCupScenarios: Scenario[] = [
   createScenario('before-start', '2026-06-01T16:00Z', ['teams/0', 'matches/0']),
   createScenario('group-stage', '2026-06-17T23:25Z', ['teams/0', 'matches/0', 'groups/0']),
   createScenario('round-of-32', '2026-06-30T20:25Z', ['matches/0', 'opening/0']),
+  createScenario('extra-time', getExtraTime(), ['matches/0']),
   createScenario('semifinals', '2026-07-14T20:25Z', ['matches/0', 'closing/0']),
   createScenario(
     'finished',

@@ -95,10 +95,12 @@ function getDrawnPairings(
   round: RoundFormat,
   standings: Standings,
 ): Pairing[] {
-  if (matchups.some(({ winnerId }) => winnerId === undefined)) return [];
-  const loserIds = matchups.flatMap(({ sides, winnerId }) =>
-    sides.map(({ team }) => team?.id).filter((id) => id !== winnerId),
-  );
+  if (matchups.some(({ games, winnerId }) => games.length > 0 && !winnerId)) return [];
+  const loserIds = matchups
+    .filter(({ winnerId }) => winnerId)
+    .flatMap(({ sides, winnerId }) =>
+      sides.map(({ team }) => team?.id).filter((id) => id !== winnerId),
+    );
   const teams = (standings.groups[0]?.rows ?? [])
     .slice(round.id === 'knockoutPlayoff' ? DIRECT_QUALIFIER_COUNT : 0, 3 * DIRECT_QUALIFIER_COUNT)
     .map(({ team }) => team)

@@ -5,7 +5,7 @@ import { WorldCupPicker } from '@/components/worldCup/WorldCupPicker';
 
 export default function WorldCupRoute(): ReactElement {
   return (
-    <Screen title="World Cup">
+    <Screen title="World Cup" isScrollable={false}>
       <WorldCupPicker />
     </Screen>
   );

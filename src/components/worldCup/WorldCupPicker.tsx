@@ -1,21 +1,18 @@
 import { type FollowTarget, getFollowsOfKind, getTeamRef } from '@rafters/domain/account/follows';
+import type { Team } from '@rafters/domain/games/game';
 import { LEAGUES } from '@rafters/domain/leagues/leagues';
 import { getWorldCupTeams } from '@rafters/domain/worldCup/matches';
-import { WORLD_CUP_KEY } from '@rafters/domain/worldCup/worldCup';
+import { WORLD_CUP_KEY, type WorldCup } from '@rafters/domain/worldCup/worldCup';
 import type { ReactElement } from 'react';
 
-import { FeedPlaceholder } from '@/components/ui/FeedPlaceholder';
+import { TeamGrid } from '@/components/teams/TeamGrid';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TeamBadge } from '@/components/ui/TeamBadge';
+import { SLIDE_KIND_ICONS } from '@/constants/icons';
 import { useFeed } from '@/hooks/useFeed';
 import { useFollows } from '@/hooks/useFollows';
-
-import { NATION_CARD_SIZE } from './NationCard';
-import { NationGrid } from './NationGrid';
 
 const TOURNAMENT_TARGET: FollowTarget = {
   kind: 'league',
@@ -23,60 +20,51 @@ const TOURNAMENT_TARGET: FollowTarget = {
   label: LEAGUES['world-cup'].name,
 };
 
+function getTeamTarget({ id, name }: Team): FollowTarget {
+  return { kind: 'team', ref: getTeamRef('world-cup', id), label: name };
+}
+
 export function WorldCupPicker(): ReactElement {
-  const { follows, isFollowed, setFollowed, removeWithUndo } = useFollows();
+  const { isFollowed, setFollowed } = useFollows();
   const feed = useFeed(WORLD_CUP_KEY);
-  const teams = feed.data ? getWorldCupTeams(feed.data) : [];
-  const teamFollows = getFollowsOfKind(follows, 'team').filter(({ ref }) =>
-    ref.startsWith(getTeamRef('world-cup', '')),
-  );
+  const worldCup = feed.data;
 
   return (
-    <>
-      <Section footnote="Between tournaments, your displays show the latest one.">
+    <TeamGrid feed={feed} teams={worldCup && getWorldCupTeams(worldCup)} getTarget={getTeamTarget}>
+      <Section footnote="Between tournaments, your displays show the latest one. Each team you choose gets a slide of its own.">
         <SwitchRow
-          icon="trophy-outline"
-          title={feed.data ? `World Cup ${feed.data.year}` : 'World Cup'}
+          icon={SLIDE_KIND_ICONS.worldCup}
+          title={`Follow the ${worldCup?.year ?? 'whole'} tournament`}
           detail="Matches, group tables and the bracket"
           isOn={isFollowed(TOURNAMENT_TARGET)}
           onChange={(isOn) => setFollowed(TOURNAMENT_TARGET, isOn)}
         />
       </Section>
-      {feed.data ? (
-        <NationGrid teams={teams} />
-      ) : (
-        <FeedPlaceholder
-          feed={feed}
-          subject="the teams"
-          skeleton={<Skeleton count={12} {...NATION_CARD_SIZE} />}
-        />
-      )}
-      {teamFollows.length > 0 && (
-        <Section title="Your teams">
-          {teamFollows.map((follow) => {
-            const team = teams.find(({ id }) => getTeamRef('world-cup', id) === follow.ref);
-            return (
-              <ListRow
-                key={follow.id}
-                title={follow.label}
-                detail={
-                  team || !feed.data ? team?.groupName : `Not in the ${feed.data.year} tournament`
-                }
-                icon="flag-outline"
-                leading={team && <TeamBadge team={team} size={32} />}
-                action={
-                  <IconButton
-                    icon="trash-outline"
-                    label={`Remove ${follow.label}`}
-                    color="textSecondary"
-                    onPress={() => removeWithUndo(follow)}
-                  />
-                }
-              />
-            );
-          })}
-        </Section>
-      )}
-    </>
+      {worldCup && <AbsentTeams worldCup={worldCup} />}
+    </TeamGrid>
   );
+}
+
+/** A team that was chosen for an earlier edition has no card, so it is removed here. */
+function AbsentTeams({ worldCup }: { worldCup: WorldCup }): ReactElement[] {
+  const { follows, removeWithUndo } = useFollows();
+  const listedRefs = getWorldCupTeams(worldCup).map((team) => getTeamTarget(team).ref);
+  return getFollowsOfKind(follows, 'team')
+    .filter(({ ref }) => ref.startsWith(getTeamRef('world-cup', '')) && !listedRefs.includes(ref))
+    .map((follow) => (
+      <ListRow
+        key={follow.id}
+        icon="flag-outline"
+        title={follow.label}
+        detail={`Not in the ${worldCup.year} tournament`}
+        action={
+          <IconButton
+            icon="trash-outline"
+            label={`Remove ${follow.label}`}
+            color="textSecondary"
+            onPress={() => removeWithUndo(follow)}
+          />
+        }
+      />
+    ));
 }

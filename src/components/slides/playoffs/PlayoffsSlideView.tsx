@@ -1,3 +1,4 @@
+import type { BracketColumn } from '@rafters/domain/brackets/bracket';
 import type { PlayoffsSlide } from '@rafters/domain/playoffs/playoffsSlides';
 import type { ReactElement } from 'react';
 
@@ -7,6 +8,7 @@ import { SLIDE_COLORS } from '@/constants/colors';
 import { BracketView } from '../brackets/BracketView';
 import { ChampionBackdrop, ChampionView } from '../brackets/ChampionView';
 import { Gradient } from '../shared/Gradient';
+import { useSlideLayout } from '../shared/slideEnvironment';
 import { MatchupGrid } from './MatchupGrid';
 import { SpotlightBackdrop, SpotlightView } from './SpotlightView';
 
@@ -25,7 +27,7 @@ export function PlayoffsSlideView({ slide }: { slide: PlayoffsSlide }): ReactEle
     case 'bracket':
       return (
         <SlideFrame slide={slide} backdrop={backdrop}>
-          <BracketView columns={content.columns} />
+          <Bracket columns={content.columns} />
         </SlideFrame>
       );
     case 'ties':
@@ -47,4 +49,14 @@ export function PlayoffsSlideView({ slide }: { slide: PlayoffsSlide }): ReactEle
         </SlideFrame>
       );
   }
+}
+
+/** The play-in's two columns are too narrow on a portrait screen, which lists its games instead. */
+function Bracket({ columns }: { columns: BracketColumn[] }): ReactElement {
+  const isList = useSlideLayout().shape === 'tall' && columns.length === 2;
+  return isList ? (
+    <MatchupGrid matchups={columns.flatMap(({ matchups }) => matchups)} />
+  ) : (
+    <BracketView columns={columns} />
+  );
 }
