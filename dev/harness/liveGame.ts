@@ -11,7 +11,10 @@ export const CHIEFS_FOLLOW = `team:nfl:${EXAMPLE_GAME.away.id}=Chiefs`;
 export const CHIEFS_SLIDE_TEST_ID = `slide:game/nfl/${EXAMPLE_GAME.id}`;
 
 /** Makes the NFL scoreboard one live game, in which the Chiefs have `score` against 24. */
-export function publishChiefsGame({ score = 27, ...fields }: Partial<Game> & { score?: number } = {}, options?: PublishOptions): Promise<void> {
+export function publishChiefsGame(
+  { score = 27, ...fields }: Partial<Game> & { score?: number } = {},
+  options?: PublishOptions,
+): Promise<void> {
   const startUtc = new Date(Date.now() - HOUR_MS).toISOString();
   const game = { ...EXAMPLE_GAME, startUtc, away: { ...EXAMPLE_GAME.away, score }, ...fields };
   return publishFeed(getScoreboardKey('nfl'), { games: [game] }, options);

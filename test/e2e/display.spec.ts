@@ -6,7 +6,10 @@ import { createMessages, getMessageSlide } from './ownerActions';
 
 const CONTROLLED_CLOCK = { prepare: (page: Page) => page.clock.install() };
 
-test('a new account’s display asks for content and names the account', async ({ createAccount, openDisplay }) => {
+test('a new account’s display asks for content and names the account', async ({
+  createAccount,
+  openDisplay,
+}) => {
   const account = await createAccount();
   const display = await openDisplay(account);
 
@@ -15,10 +18,20 @@ test('a new account’s display asks for content and names the account', async (
 });
 
 test('a hold of 10 s advances after 10 ± 1 s', async ({ createAccount, openDisplay }) => {
-  const display = await openDisplay(await createAccount({ messages: createMessages('One', 'Two', 'Three'), rotation: { holdSeconds: 10 } }));
+  const display = await openDisplay(
+    await createAccount({
+      messages: createMessages('One', 'Two', 'Three'),
+      rotation: { holdSeconds: 10 },
+    }),
+  );
   const getStartTime = async (index: number) => {
     const selector = `[data-testid="slide:message/message-${index}"]`;
-    return (await display.waitForFunction((query) => document.querySelector(query) && performance.now(), selector)).jsonValue();
+    return (
+      await display.waitForFunction(
+        (query) => document.querySelector(query) && performance.now(),
+        selector,
+      )
+    ).jsonValue();
   };
 
   const [secondStart, thirdStart] = [await getStartTime(1), await getStartTime(2)];
@@ -26,8 +39,14 @@ test('a hold of 10 s advances after 10 ± 1 s', async ({ createAccount, openDisp
   expect(Math.abs(thirdStart! - secondStart! - 10_000)).toBeLessThanOrEqual(1000);
 });
 
-test('a tap pauses for as long as it lasts, and a second tap resumes', async ({ createAccount, openDisplay }) => {
-  const display = await openDisplay(await createAccount({ messages: createMessages('One', 'Two'), rotation: { holdSeconds: 20 } }), CONTROLLED_CLOCK);
+test('a tap pauses for as long as it lasts, and a second tap resumes', async ({
+  createAccount,
+  openDisplay,
+}) => {
+  const display = await openDisplay(
+    await createAccount({ messages: createMessages('One', 'Two'), rotation: { holdSeconds: 20 } }),
+    CONTROLLED_CLOCK,
+  );
   await getMessageSlide(display, 0).waitFor();
 
   await display.mouse.click(960, 400);
@@ -41,8 +60,14 @@ test('a tap pauses for as long as it lasts, and a second tap resumes', async ({ 
   await expect(getMessageSlide(display, 1)).toBeVisible();
 });
 
-test('offline, slides keep cycling with the offline icon, and a live game is Delayed after 45 s', async ({ createAccount, openDisplay }) => {
-  const account = await createAccount({ follows: [CHIEFS_FOLLOW], messages: createMessages('One') });
+test('offline, slides keep cycling with the offline icon, and a live game is Delayed after 45 s', async ({
+  createAccount,
+  openDisplay,
+}) => {
+  const account = await createAccount({
+    follows: [CHIEFS_FOLLOW],
+    messages: createMessages('One'),
+  });
   await publishChiefsGame({}, { cadenceSeconds: 15 });
   const display = await openDisplay(account, CONTROLLED_CLOCK);
   const gameSlide = display.getByTestId(CHIEFS_SLIDE_TEST_ID);
@@ -57,7 +82,10 @@ test('offline, slides keep cycling with the offline icon, and a live game is Del
   await expect(gameSlide.getByText('Delayed')).toBeVisible();
 });
 
-test('after a restart with no network, a display cycles its cached slides and then catches up', async ({ createAccount, openDisplay }) => {
+test('after a restart with no network, a display cycles its cached slides and then catches up', async ({
+  createAccount,
+  openDisplay,
+}) => {
   await publishChiefsGame({ score: 27 });
   const display = await openDisplay(await createAccount({ follows: [CHIEFS_FOLLOW] }));
   const gameSlide = display.getByTestId(CHIEFS_SLIDE_TEST_ID);
@@ -65,7 +93,10 @@ test('after a restart with no network, a display cycles its cached slides and th
   const appPort = new URL(display.url()).port;
 
   // The app itself is installed on a device, so only the servers are cut off.
-  await display.route((url) => url.port !== appPort, (route) => route.abort());
+  await display.route(
+    (url) => url.port !== appPort,
+    (route) => route.abort(),
+  );
   await publishChiefsGame({ score: 35 });
   await display.reload();
   await expect(gameSlide.getByText('27').first()).toBeVisible();

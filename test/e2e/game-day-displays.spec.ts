@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getUserCollection } from '@rafters/functions/accounts/userDocuments';
+import { getUserCollection } from '@rafters/functions/database';
 
 import { CHIEFS_FOLLOW, CHIEFS_SLIDE_TEST_ID, publishChiefsGame } from '../../dev/harness/liveGame';
 import { expect, test } from './fixtures';
@@ -10,8 +10,15 @@ async function openDeviceSettings(owner: Page) {
   await owner.getByRole('button', { name: /^Content and timing/ }).click();
 }
 
-test('the phone steps, chooses and pauses the display’s slide, and shows which it is', async ({ createAccount, openOwner, openDisplay }) => {
-  const account = await createAccount({ messages: createMessages('One', 'Two', 'Three'), rotation: { holdSeconds: 120 } });
+test('the phone steps, chooses and pauses the display’s slide, and shows which it is', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
+  const account = await createAccount({
+    messages: createMessages('One', 'Two', 'Three'),
+    rotation: { holdSeconds: 120 },
+  });
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
   await openDevice(owner);
 
@@ -32,7 +39,9 @@ test('a stream delay holds a new score back', async ({ createAccount, openOwner,
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
   await openDeviceSettings(owner);
   await owner.getByLabel('Scores arrive later by: more').click();
-  await display.waitForFunction(() => JSON.stringify(localStorage).includes('streamDelaySeconds\\":5'));
+  await display.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('streamDelaySeconds\\":5'),
+  );
 
   const publishedAt = Date.now();
   await publishChiefsGame({ score: 35 });
@@ -41,9 +50,17 @@ test('a stream delay holds a new score back', async ({ createAccount, openOwner,
   expect(Date.now() - publishedAt).toBeGreaterThanOrEqual(5000);
 });
 
-test('a kind turned off for one display stays on another', async ({ createAccount, openOwner, openDisplay }) => {
+test('a kind turned off for one display stays on another', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   const account = await createAccount({ messages: createMessages('One') });
-  const [owner, display, otherDisplay] = await Promise.all([openOwner(account), openDisplay(account), openDisplay(account, { name: 'Bar' })]);
+  const [owner, display, otherDisplay] = await Promise.all([
+    openOwner(account),
+    openDisplay(account),
+    openDisplay(account, { name: 'Bar' }),
+  ]);
   await getMessageSlide(display, 0).waitFor();
 
   await openDeviceSettings(owner);
@@ -53,7 +70,10 @@ test('a kind turned off for one display stays on another', async ({ createAccoun
   await expect(getMessageSlide(otherDisplay, 0)).toBeVisible();
 });
 
-test('quiet hours show a dim clock until a tap wakes the display', async ({ createAccount, openDisplay }) => {
+test('quiet hours show a dim clock until a tap wakes the display', async ({
+  createAccount,
+  openDisplay,
+}) => {
   const account = await createAccount({ messages: createMessages('One') });
   const display = await openDisplay(account);
   const [device] = await getUserCollection(account.uid, 'devices').listDocuments();

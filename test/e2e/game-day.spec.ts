@@ -10,9 +10,16 @@ async function turnOnGameDaySetting(owner: Page, name: string) {
   await owner.getByRole('switch', { name }).click();
 }
 
-test('the display stays on a live game, and rotates again at halftime', async ({ createAccount, openOwner, openDisplay }) => {
+test('the display stays on a live game, and rotates again at halftime', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   await publishChiefsGame();
-  const account = await createAccount({ follows: [CHIEFS_FOLLOW], messages: createMessages('One') });
+  const account = await createAccount({
+    follows: [CHIEFS_FOLLOW],
+    messages: createMessages('One'),
+  });
   await turnOnGameDaySetting(await openOwner(account), 'Stay on my live game');
   const display = await openDisplay(account);
   await display.getByTestId(CHIEFS_SLIDE_TEST_ID).waitFor();
@@ -23,7 +30,11 @@ test('the display stays on a live game, and rotates again at halftime', async ({
   await expect(getMessageSlide(display, 0)).toBeVisible();
 });
 
-test('a touchdown takes the screen and then gives it back', async ({ createAccount, openOwner, openDisplay }) => {
+test('a touchdown takes the screen and then gives it back', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   await publishChiefsGame({ score: 27 });
   const account = await createAccount({ follows: [CHIEFS_FOLLOW] });
   await turnOnGameDaySetting(await openOwner(account), 'Score alerts');
@@ -36,8 +47,16 @@ test('a touchdown takes the screen and then gives it back', async ({ createAccou
   await expect(display.getByTestId('score-alert')).toBeHidden();
 });
 
-test('hiding odds removes them from an upcoming game', async ({ createAccount, openOwner, openDisplay }) => {
-  await publishChiefsGame({ status: 'scheduled', startUtc: new Date(Date.now() + 600_000).toISOString(), odds: { spread: -2.5, total: 47.5 } });
+test('hiding odds removes them from an upcoming game', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
+  await publishChiefsGame({
+    status: 'scheduled',
+    startUtc: new Date(Date.now() + 600_000).toISOString(),
+    odds: { spread: -2.5, total: 47.5 },
+  });
   const account = await createAccount({ follows: [CHIEFS_FOLLOW] });
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
   await expect(display.getByTestId(CHIEFS_SLIDE_TEST_ID)).toContainText('47.5');
@@ -47,16 +66,33 @@ test('hiding odds removes them from an upcoming game', async ({ createAccount, o
   await expect(display.getByTestId(CHIEFS_SLIDE_TEST_ID)).not.toContainText('47.5');
 });
 
-test('a scheduled message shows only on its days, and the list says when', async ({ createAccount, openOwner, openDisplay }) => {
-  const account = await createAccount({ messages: [{ text: 'Happy hour', schedule: { weekdays: [0, 1, 2, 3, 4, 5, 6], startMinute: 0, endMinute: 0 } }] });
+test('a scheduled message shows only on its days, and the list says when', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
+  const account = await createAccount({
+    messages: [
+      {
+        text: 'Happy hour',
+        schedule: { weekdays: [0, 1, 2, 3, 4, 5, 6], startMinute: 0, endMinute: 0 },
+      },
+    ],
+  });
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
   await expect(getMessageSlide(display, 0)).toBeVisible();
 
   await openTab(owner, 'Messages');
   await owner.getByRole('button', { name: /Happy hour Showing now/ }).click();
-  await owner.getByRole('checkbox', { name: new Date().toLocaleString('en-US', { weekday: 'long', timeZone: 'America/New_York' }) }).click();
+  await owner
+    .getByRole('checkbox', {
+      name: new Date().toLocaleString('en-US', { weekday: 'long', timeZone: 'America/New_York' }),
+    })
+    .click();
   await owner.getByRole('button', { name: 'Save' }).click();
 
   await expect(getMessageSlide(display, 0)).toBeHidden();
-  await expect(owner.getByRole('button', { name: /Next showing: Tomorrow 12:00 AM/ })).toBeVisible();
+  await expect(
+    owner.getByRole('button', { name: /Next showing: Tomorrow 12:00 AM/ }),
+  ).toBeVisible();
 });

@@ -7,7 +7,11 @@ import { createMessages, getMessageSlide, openDevice, openTab } from './ownerAct
 
 const WITHIN_5_SECONDS = { timeout: 5000 };
 
-test('a team followed on the phone is on the display within 5 s', async ({ createAccount, openOwner, openDisplay }) => {
+test('a team followed on the phone is on the display within 5 s', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   const account = await createAccount();
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
 
@@ -19,9 +23,15 @@ test('a team followed on the phone is on the display within 5 s', async ({ creat
   await expect(display.getByTestId(/^slide:game\/nfl\//)).toContainText('Lions', WITHIN_5_SECONDS);
 });
 
-test('with the time zone set to Pacific, a game at 00:00 UTC starts in the afternoon', async ({ createAccount, openOwner, openDisplay }) => {
+test('with the time zone set to Pacific, a game at 00:00 UTC starts in the afternoon', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   const startDate = new Date(Math.ceil(Date.now() / DAY_MS) * DAY_MS);
-  const isWinter = startDate.toLocaleString('en-US', { timeZone: 'America/Los_Angeles', timeZoneName: 'short' }).endsWith('PST');
+  const isWinter = startDate
+    .toLocaleString('en-US', { timeZone: 'America/Los_Angeles', timeZoneName: 'short' })
+    .endsWith('PST');
   await publishChiefsGame({ status: 'scheduled', startUtc: startDate.toISOString() });
   const account = await createAccount({ follows: [CHIEFS_FOLLOW] });
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
@@ -31,11 +41,21 @@ test('with the time zone set to Pacific, a game at 00:00 UTC starts in the after
   await owner.getByLabel(/^Search by city/).fill('los angeles');
   await owner.getByRole('radio', { name: /^Pacific Time/ }).click();
 
-  await expect(display.getByTestId(CHIEFS_SLIDE_TEST_ID)).toContainText(isWinter ? '4:00 PM' : '5:00 PM', WITHIN_5_SECONDS);
+  await expect(display.getByTestId(CHIEFS_SLIDE_TEST_ID)).toContainText(
+    isWinter ? '4:00 PM' : '5:00 PM',
+    WITHIN_5_SECONDS,
+  );
 });
 
-test('a message deleted on the phone leaves the display within 5 s', async ({ createAccount, openOwner, openDisplay }) => {
-  const account = await createAccount({ messages: createMessages('Welcome'), rotation: { holdSeconds: 120 } });
+test('a message deleted on the phone leaves the display within 5 s', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
+  const account = await createAccount({
+    messages: createMessages('Welcome'),
+    rotation: { holdSeconds: 120 },
+  });
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
   await getMessageSlide(display, 0).waitFor();
 
@@ -46,7 +66,11 @@ test('a message deleted on the phone leaves the display within 5 s', async ({ cr
   await expect(getMessageSlide(display, 0)).toBeHidden(WITHIN_5_SECONDS);
 });
 
-test('a display signed out from the phone returns to Code sign-in within 60 s', async ({ createAccount, openOwner, openDisplay }) => {
+test('a display signed out from the phone returns to Code sign-in within 60 s', async ({
+  createAccount,
+  openOwner,
+  openDisplay,
+}) => {
   const account = await createAccount();
   const [owner, display] = await Promise.all([openOwner(account), openDisplay(account)]);
 
@@ -57,7 +81,11 @@ test('a display signed out from the phone returns to Code sign-in within 60 s', 
   await expect(display.getByTestId('pairing-code')).toBeVisible({ timeout: 60_000 });
 });
 
-test('a code typed in lower case with a dash pairs the display', async ({ createAccount, openOwner, openPage }) => {
+test('a code typed in lower case with a dash pairs the display', async ({
+  createAccount,
+  openOwner,
+  openPage,
+}) => {
   const [owner, display] = await Promise.all([openOwner(await createAccount()), openPage()]);
   await display.goto('/pair');
   const code = (await readPairingCode(display)).toLowerCase();
@@ -83,6 +111,9 @@ test('dragging a slide kind saves the new order', async ({ createAccount, openOw
   await owner.mouse.move(x, y + 130, { steps: 26 });
   await owner.mouse.up();
 
-  const getOrder = () => owner.getByLabel(/^Drag /).evaluateAll((handles) => handles.slice(0, 3).map((element) => element.ariaLabel));
+  const getOrder = () =>
+    owner
+      .getByLabel(/^Drag /)
+      .evaluateAll((handles) => handles.slice(0, 3).map((element) => element.ariaLabel));
   await expect.poll(getOrder).toEqual(['Drag Scoreboards', 'Drag Bracket', 'Drag Your teams']);
 });

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
-import { getUserCollection } from '@rafters/functions/accounts/userDocuments';
+import { getUserCollection } from '@rafters/functions/database';
 
 import { CHIEFS_FOLLOW, CHIEFS_SLIDE_TEST_ID, publishChiefsGame } from '../../harness/liveGame';
 import type { ScreenShot } from '../screenShot';
 
-const GAME_CONTENT = { follows: [CHIEFS_FOLLOW], rotation: { holdSeconds: 120, scoreAlerts: true } };
+const GAME_CONTENT = {
+  follows: [CHIEFS_FOLLOW],
+  rotation: { holdSeconds: 120, scoreAlerts: true },
+};
 
 async function showChiefsGame(page: Page): Promise<void> {
   await publishChiefsGame();
@@ -13,13 +16,19 @@ async function showChiefsGame(page: Page): Promise<void> {
 }
 
 export const displayShots: ScreenShot[] = [
-  { name: 'display-empty', role: 'display', prepare: (page) => page.getByText('Choose content on your phone').waitFor() },
+  {
+    name: 'display-empty',
+    role: 'display',
+    prepare: (page) => page.getByText('Choose content on your phone').waitFor(),
+  },
   {
     name: 'display-waiting-for-connection',
     role: 'display',
     prepare: async (page, { uid }) => {
       await page.route(/\/(getFeeds|sendHeartbeat)$/, (route) => route.abort());
-      await getUserCollection(uid, 'follows').doc('league:nba').set({ kind: 'league', ref: 'nba', label: 'NBA', sort: 0 });
+      await getUserCollection(uid, 'follows')
+        .doc('league:nba')
+        .set({ kind: 'league', ref: 'nba', label: 'NBA', sort: 0 });
       await page.getByText('Waiting for a connection').waitFor();
     },
   },

@@ -11,11 +11,16 @@ export interface GameAlert {
   pointCount: number;
 }
 
+/** A side's highest recent score, and when it was last seen. */
+interface ScorePeak {
+  score: number;
+  seenAt: number;
+}
+
 /** What is remembered of a game between two versions of its feed. */
 export interface GameHistory {
   game: Game;
-  /** Each side's highest recent score, and when it was last seen. */
-  peaks: Record<Side, { score: number; seenAt: number }>;
+  peaks: Record<Side, ScorePeak>;
   hasBeenFinal: boolean;
 }
 
@@ -54,9 +59,22 @@ function getScoreType(
   }
 }
 
-export function findGameAlert(history: GameHistory, game: Game, side: Side): GameAlert | undefined {
+/** A lower score that has outlasted the glitch window is a correction, and replaces the peak. */
+function getPeak({ game, peaks }: GameHistory, side: Side, nowMs: number): ScorePeak {
+  const { score } = game[side];
+  const isRecentDrop = score < peaks[side].score && nowMs - peaks[side].seenAt < GLITCH_WINDOW_MS;
+  return isRecentDrop ? peaks[side] : { score, seenAt: nowMs };
+}
+
+/** Returns the alert that `game`, seen at `nowMs`, raises for `side`. */
+export function findGameAlert(
+  history: GameHistory,
+  game: Game,
+  side: Side,
+  nowMs: number,
+): GameAlert | undefined {
   if (history.game.status !== 'live' || history.hasBeenFinal) return undefined;
-  const pointCount = game[side].score - history.peaks[side].score;
+  const pointCount = game[side].score - getPeak(history, side, nowMs).score;
   if (getWinningSide(game) === side) return { type: 'win', game, side, pointCount };
   const type =
     game.status === 'live' && pointCount > 0
@@ -65,25 +83,21 @@ export function findGameAlert(history: GameHistory, game: Game, side: Side): Gam
   return type && { type, game, side, pointCount };
 }
 
-/** Returns `history` after `game` was seen at `nowMs`. A lower score that lasts is a correction. */
+/** Returns `history` after `game` was seen at `nowMs`. */
 export function updateGameHistory(
   history: GameHistory | undefined,
   game: Game,
   nowMs: number,
 ): GameHistory {
-  const getPeak = (side: Side): GameHistory['peaks'][Side] => {
-    const peak = history?.peaks[side];
-    if (!history || !peak || game[side].score >= peak.score)
-      return { score: game[side].score, seenAt: nowMs };
-    // A feed that does not change has no new version, so the peak held until this one arrived.
-    const seenAt = history.game[side].score === peak.score ? nowMs : peak.seenAt;
-    return nowMs - seenAt < GLITCH_WINDOW_MS
-      ? { score: peak.score, seenAt }
+  const getNextPeak = (side: Side): ScorePeak => {
+    const peak = history && getPeak(history, side, nowMs);
+    return peak && peak.score > game[side].score
+      ? peak
       : { score: game[side].score, seenAt: nowMs };
   };
   return {
     game,
-    peaks: { home: getPeak('home'), away: getPeak('away') },
+    peaks: { home: getNextPeak('home'), away: getNextPeak('away') },
     hasBeenFinal: game.status === 'final' || (history?.hasBeenFinal ?? false),
   };
 }

@@ -62,7 +62,9 @@ export function detectScoreAlerts(
     const key = `${slide.feedKeys[0]} ${getGameKey(game)}`;
     const gameHistory = previous.games.get(key);
     if (gameHistory && isContinuous)
-      alerts.push(...followedSides.flatMap((side) => findGameAlert(gameHistory, game, side) ?? []));
+      alerts.push(
+        ...followedSides.flatMap((side) => findGameAlert(gameHistory, game, side, fetchedAt) ?? []),
+      );
     history.games.set(key, updateGameHistory(gameHistory, game, fetchedAt));
   }
 
