@@ -111,8 +111,14 @@ export function getColumnGeometry(columns: BracketColumn[], size: Size): Bracket
   const labels: LabelFrame[] = [];
   const cards: CardFrame[] = [];
   let x = 0;
+  // The rounds after the current one are not drawn larger than it, so that it stays the focal point.
+  let maxUnit: number | undefined;
   for (const { column, laneIndexes, laneHeight, maxCardHeight, weight } of plans) {
-    const metrics = getCardMetrics({ width: weight * widthPerWeight, height: maxCardHeight });
+    const metrics = getCardMetrics(
+      { width: weight * widthPerWeight, height: maxCardHeight },
+      maxUnit,
+    );
+    if (column.isCurrent) maxUnit = metrics.unit;
     labels.push(getLabel(column, { x, y: 0 }, metrics.width));
 
     for (const [index, matchup] of column.matchups.entries()) {

@@ -13,8 +13,6 @@ import { SlideIcon } from '../shared/SlideIcon';
 import { SlideText } from '../shared/SlideText';
 import { MatchupSideRow, ROW_RATIOS } from './MatchupSideRow';
 
-const SIDE_STATUS_WIDTH = 190;
-const MIN_WIDTH_WITH_SIDE_STATUS = 500;
 const MAX_STATUS_FONT_SIZE = 48;
 const CORNER_RADIUS = 12;
 const STATUS_FILL = addAlpha(SLIDE_COLORS.text, 0.045);
@@ -28,15 +26,15 @@ interface MatchupCardProps {
 interface StatusProps {
   parts: string[];
   isLive: boolean;
+  metrics: CardMetrics;
 }
 
 export function MatchupCard({ matchup, metrics }: MatchupCardProps): ReactElement {
-  const { width, height, unit, rowHeight, footerHeight } = metrics;
+  const { width, height, unit, rowHeight, footerHeight, sideStatusWidth } = metrics;
   const isLive = matchup.isLive ?? false;
   const parts = getMatchupStatusParts(matchup, useSlideClock());
   const hasFooter = footerHeight > 0 && parts.length > 0;
-  const hasSideStatus =
-    footerHeight === 0 && parts.length > 0 && width >= MIN_WIDTH_WITH_SIDE_STATUS;
+  const hasSideStatus = sideStatusWidth > 0 && parts.length > 0;
   const hasSeedColumn = matchup.sides.some((side) => side.seed !== undefined);
 
   return (
@@ -49,7 +47,7 @@ export function MatchupCard({ matchup, metrics }: MatchupCardProps): ReactElemen
           <MatchupSideRow
             key={index}
             side={side}
-            width={hasSideStatus ? width - SIDE_STATUS_WIDTH : width}
+            width={hasSideStatus ? width - sideStatusWidth : width}
             height={footerHeight > 0 ? (height - (hasFooter ? footerHeight : 0)) / 2 : rowHeight}
             unit={unit}
             hasSeedColumn={hasSeedColumn}
@@ -57,7 +55,7 @@ export function MatchupCard({ matchup, metrics }: MatchupCardProps): ReactElemen
         ))}
         {hasFooter && <FooterStatus parts={parts} isLive={isLive} metrics={metrics} />}
       </Box>
-      {hasSideStatus && <SideStatus parts={parts} isLive={isLive} />}
+      {hasSideStatus && <SideStatus parts={parts} isLive={isLive} metrics={metrics} />}
       {(isLive || matchup.isTitleMatchup) && (
         <Box
           style={[
@@ -75,7 +73,7 @@ function FooterStatus({
   parts,
   isLive,
   metrics: { width, unit, footerHeight },
-}: StatusProps & { metrics: CardMetrics }): ReactElement {
+}: StatusProps): ReactElement {
   const padding = unit * ROW_RATIOS.padding;
   const dotSize = unit * 0.2;
   const textWidth = width - 2 * padding - (isLive ? 2 * dotSize : 0) - 4;
@@ -93,15 +91,19 @@ function FooterStatus({
   );
 }
 
-function SideStatus({ parts, isLive }: StatusProps): ReactElement {
+function SideStatus({
+  parts,
+  isLive,
+  metrics: { unit, sideStatusWidth },
+}: StatusProps): ReactElement {
   return (
-    <Box style={styles.sideStatus}>
+    <Box style={[styles.sideStatus, { width: sideStatusWidth }]}>
       {parts.slice(0, 2).map((part) => (
         <SlideText
           key={part}
-          size={26}
+          size={unit * 0.54}
           color={isLive ? 'negative' : 'textSecondary'}
-          fitWidth={SIDE_STATUS_WIDTH - 16}
+          fitWidth={sideStatusWidth - 16}
         >
           {part}
         </SlideText>
@@ -116,7 +118,6 @@ const styles = StyleSheet.create({
   outline: { borderWidth: 3, borderRadius: CORNER_RADIUS },
   footer: { backgroundColor: STATUS_FILL },
   sideStatus: {
-    width: SIDE_STATUS_WIDTH,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
