@@ -13,6 +13,8 @@ interface PriceChangeProps {
   basePrice: number;
   size: number;
   hasAmount?: boolean;
+  /** Reduces the text until the arrow and the text fit this width. */
+  fitWidth?: number;
 }
 
 export function PriceChange({
@@ -20,6 +22,7 @@ export function PriceChange({
   basePrice,
   size,
   hasAmount = false,
+  fitWidth,
 }: PriceChangeProps): ReactElement {
   const { color, arrow } = TRENDS[getTrend(price, basePrice)];
   const percentage = formatChangePct(getChangePct(price, basePrice));
@@ -27,7 +30,12 @@ export function PriceChange({
   return (
     <Row style={{ gap: size * 0.12 }}>
       {arrow && <SlideIcon {...arrow} size={size * 0.85} color={color} />}
-      <SlideText size={size} font="numeralBold" color={color}>
+      <SlideText
+        size={size}
+        font="numeralBold"
+        color={color}
+        fitWidth={fitWidth && fitWidth - size}
+      >
         {hasAmount ? `${amount} (${percentage})` : percentage}
       </SlideText>
     </Row>

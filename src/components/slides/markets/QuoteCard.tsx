@@ -34,7 +34,7 @@ function CompactContent({ quote, width, height }: CardProps): ReactElement {
 
 /** For an upright card: the price above the chart, and the day's figures where there is room. */
 function StackedContent({ quote, width, height }: CardProps): ReactElement {
-  const textScale = Math.min(width / 500, height / 620, 1.3);
+  const textScale = Math.min(width / 500, height / 560, 1.3);
   const lineSize = Math.min(32, width / 20);
   const stats = height >= MIN_HEIGHT_WITH_STATS ? getStats(quote) : [];
   const textHeight =
@@ -60,17 +60,17 @@ function StackedContent({ quote, width, height }: CardProps): ReactElement {
 function SplitContent({ quote, width, height }: CardProps): ReactElement {
   const textWidth = width * 0.34;
   const chartWidth = width * 0.62;
-  const textScale = Math.min(height / 520, 1.5);
+  const textScale = Math.min(height / 600, 1.5);
   const lineSize = 36;
-  const statCount = Math.floor(
-    (height - HEADING_HEIGHTS.stacked * textScale - GAP) / STAT_ROW_HEIGHT,
-  );
+  const statsHeight = height - HEADING_HEIGHTS.stacked * textScale - 2 * GAP;
+  const stats = getStats(quote).slice(0, Math.floor(statsHeight / STAT_ROW_HEIGHT));
+  const statRowHeight = Math.min(statsHeight / stats.length, 2 * STAT_ROW_HEIGHT);
   const chartHeight = height - getSessionLineHeight(lineSize) - GAP;
   return (
     <Box style={styles.split}>
       <Box style={[styles.column, { width: textWidth }]}>
         <StackedHeading quote={quote} width={textWidth} textScale={textScale} />
-        <QuoteStats stats={getStats(quote).slice(0, statCount)} />
+        <QuoteStats stats={stats} rowHeight={statRowHeight} />
       </Box>
       <Box style={[styles.column, { width: chartWidth }]}>
         <IntradayChart quote={quote} width={chartWidth} height={chartHeight} hasAxis />

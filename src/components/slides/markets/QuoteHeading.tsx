@@ -48,6 +48,7 @@ export function StackedHeading({ quote, width, textScale }: HeadingProps): React
         price={quote.price}
         basePrice={quote.previousClose}
         size={46 * textScale}
+        fitWidth={width}
         hasAmount
       />
     </Box>

@@ -10,7 +10,7 @@ import { SlideText } from '../shared/SlideText';
 
 export const STAT_ROW_HEIGHT = 56;
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
 }
@@ -27,11 +27,17 @@ export function getStats({ price, previousClose, dayRange, yearRange, volume }: 
   ];
 }
 
-export function QuoteStats({ stats }: { stats: Stat[] }): ReactElement {
+export function QuoteStats({
+  stats,
+  rowHeight = STAT_ROW_HEIGHT,
+}: {
+  stats: Stat[];
+  rowHeight?: number;
+}): ReactElement {
   return (
     <Box>
       {stats.map(({ label, value }) => (
-        <Row key={label} style={styles.row}>
+        <Row key={label} style={[styles.row, { height: rowHeight }]}>
           <SlideText size={28} font="light" color="textSecondary">
             {label}
           </SlideText>
@@ -46,7 +52,6 @@ export function QuoteStats({ stats }: { stats: Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    height: STAT_ROW_HEIGHT,
     justifyContent: 'space-between',
     borderTopWidth: 2,
     borderTopColor: SLIDE_COLORS.separator,

@@ -1,3 +1,4 @@
+import { getFitCount } from '@rafters/domain/slides/layout';
 import { joinDetails } from '@rafters/domain/text/formatText';
 import type { Clock } from '@rafters/domain/time/formatTime';
 import { formatAlertPeriod } from '@rafters/domain/weather/formatWeather';
@@ -14,7 +15,7 @@ import { SlideIcon } from '../shared/SlideIcon';
 import { SlideText } from '../shared/SlideText';
 
 export const ALERT_BANNER_HEIGHT = 100;
-const MAX_BANNER_COUNTS = { wide: 3, compact: 3, tall: 1 };
+const MIN_BANNER_WIDTH = 540;
 /** The icon, its gap and the padding. */
 const TEXT_INSET = 126;
 
@@ -27,7 +28,7 @@ export function AlertBanner({
   clock: Clock;
 }): ReactElement {
   const { shape, contentWidth, gap } = useSlideLayout();
-  const visibleAlerts = alerts.slice(0, MAX_BANNER_COUNTS[shape]);
+  const visibleAlerts = alerts.slice(0, getFitCount(contentWidth, MIN_BANNER_WIDTH, gap));
   const hiddenCount = alerts.length - visibleAlerts.length;
   const textWidth = (contentWidth + gap) / visibleAlerts.length - gap - TEXT_INSET;
 

@@ -65,7 +65,7 @@ export function CurrentWeather(props: CurrentWeatherProps): ReactElement {
   const textSize = isStacked ? 34 : Math.min(44, height / 7.5);
   const condition = formatCondition(outlook.current.condition);
   // A condition that needs more than a moderate reduction wraps instead.
-  const isWrapped = !isStacked && measureText(condition, 'medium') * textSize * 1.4 > textWidth;
+  const isWrapped = !isStacked && measureText(condition, 'medium') * textSize * 1.2 > textWidth;
   const textProps = { fitWidth: textWidth, align: isStacked ? 'center' : 'left' } as const;
 
   return (
@@ -82,7 +82,7 @@ export function CurrentWeather(props: CurrentWeatherProps): ReactElement {
       </Row>
       <Box style={{ maxWidth: textWidth }}>
         {isWrapped ? (
-          <SlideText size={textSize * 1.3} font="medium" maxLines={2}>
+          <SlideText size={textSize * 1.2} font="medium" maxLines={2}>
             {condition}
           </SlideText>
         ) : (

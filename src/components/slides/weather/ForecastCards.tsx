@@ -22,7 +22,7 @@ export function ForecastCards({
   height: number;
 }): ReactElement {
   const { contentWidth, gap } = useSlideLayout();
-  const temperatureSize = Math.min(height * 0.2, contentWidth / days.length / 4.2);
+  const temperatureSize = Math.min(height * 0.2, contentWidth / days.length / 4.6);
   return (
     <Row style={{ gap }}>
       {days.map(({ date, hi, lo, condition, precipitationPct }) => (
