@@ -16,10 +16,10 @@ function renderQuote(fields: Partial<Quote>, now?: string) {
   );
 }
 
-test('marks a falling price with an arrow and its change', () => {
+test('marks a falling price with an arrow and its change', async () => {
   renderQuote({ price: 197 });
 
-  expect(screen.getByLabelText('Down')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Down')).toBeOnTheScreen();
   expect(screen.getByText('3.00 (1.50%)')).toBeOnTheScreen();
 });
 
