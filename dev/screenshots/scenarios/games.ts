@@ -31,4 +31,22 @@ export const gameScenarios: Scenario[] = [
       follows: ['team:nfl:8', 'team:nba:2', 'team:epl:359', 'team:nhl:5', 'team:ncaab:150'],
     }),
   },
+  {
+    ...createExampleScenario('next-with-last-result', EXAMPLE_GAMES['soccer-odds']),
+    feeds: {
+      'scoreboard/mls': { games: [] },
+      'schedule/mls/186': {
+        games: [
+          {
+            ...EXAMPLE_GAMES['soccer-odds'],
+            id: 'last',
+            status: 'final',
+            startUtc: '2027-01-09T01:30:00.000Z',
+            home: { ...EXAMPLE_GAMES['soccer-odds'].home, score: 2 },
+          },
+          { ...EXAMPLE_GAMES['soccer-odds'], startUtc: '2027-01-17T01:30:00.000Z' },
+        ],
+      },
+    },
+  },
 ];

@@ -28,10 +28,10 @@ const GAME_COUNTS: Record<TeamLeagueId, number> = {
 
 /** The teams that play every day, with the minute of their first start. */
 const FEATURED_TEAMS: { league: TeamLeagueId; abbreviation: string; firstMinute: number }[] = [
-  { league: 'nfl', abbreviation: 'DET', firstMinute: 130 },
-  { league: 'nfl', abbreviation: 'KC', firstMinute: 30 },
-  { league: 'nba', abbreviation: 'BOS', firstMinute: 80 },
-  { league: 'epl', abbreviation: 'ARS', firstMinute: 150 },
+  { league: 'nfl', abbreviation: 'DET', firstMinute: 120 },
+  { league: 'nfl', abbreviation: 'KC', firstMinute: 40 },
+  { league: 'nba', abbreviation: 'BOS', firstMinute: 140 },
+  { league: 'epl', abbreviation: 'ARS', firstMinute: 0 },
 ];
 
 /** A game that is replayed all day, so that every status is on show at any hour. */

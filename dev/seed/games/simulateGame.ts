@@ -5,6 +5,7 @@ import { type GameLeagueId, LEAGUES } from '@rafters/domain/leagues/leagues';
 import { MINUTE_MS } from '@rafters/domain/time/durations';
 
 import { createRandom } from '../random';
+import { getSeededScorer } from './seededScorers';
 import { simulateBaseballPlays } from './simulation/baseballPlays';
 import { simulateFootballPlays } from './simulation/footballPlays';
 import { getScore, isTied, type Play, type Simulation } from './simulation/play';
@@ -60,7 +61,7 @@ function getPeriodScores(plays: Play[], side: Side): number[] {
 function getGoals(plays: Play[], options: GameOptions): Goal[] {
   return plays.flatMap(({ points, side, clock = '' }, index) =>
     points > 0
-      ? [{ teamId: options[side].id, scorer: `No. ${7 + (index % 5)}`, minute: clock }]
+      ? [{ teamId: options[side].id, scorer: getSeededScorer(options[side], index), minute: clock }]
       : [],
   );
 }

@@ -27,13 +27,20 @@ function selectNextRound(futureGames: Game[], timeZone: string): Game[] {
   return futureGames.filter((game) => getGameDate(game, timeZone) < endDate);
 }
 
-/** Returns the current games in display order or, on a day without any, the next round. */
+/** College results are left alone, because rank order would interleave two weeks of games. */
+function isMatchdayResult({ league, status }: Game): boolean {
+  const isOver = status === 'final' || status === 'postponed';
+  return isOver && hasMatchdays(league) && !LEAGUES[league].isCollege;
+}
+
+/**
+ * Returns the current games in display order. The next round follows when there are none and,
+ * in a league with matchdays, when all of them are over.
+ */
 export function selectScoreboardGames(gameList: GameList, day: GameDay): Game[] {
   const games = sortForDisplay(gameList);
   const currentGames = games.filter((game) => isCurrentGame(game, day));
-  if (currentGames.length > 0) return currentGames;
-  return selectNextRound(
-    games.filter((game) => isFutureGame(game, day)),
-    day.timeZone,
-  );
+  if (!currentGames.every(isMatchdayResult)) return currentGames;
+  const futureGames = games.filter((game) => isFutureGame(game, day));
+  return [...currentGames, ...selectNextRound(futureGames, day.timeZone)];
 }

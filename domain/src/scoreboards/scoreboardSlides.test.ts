@@ -78,6 +78,14 @@ test('shows the coming soccer matchday on a day without games', () => {
   expect(getGameIds(games)).toEqual(['16', '18']);
 });
 
+test("follows a matchday's results with the next games", () => {
+  const games = [
+    buildGame({ league: 'epl', id: 'next', startUtc: '2027-01-16T15:00Z' }),
+    buildGame({ league: 'epl', id: 'result', status: 'final' }),
+  ];
+  expect(getGameIds(games)).toEqual(['result', 'next']);
+});
+
 test('gives no slide for a league without games', () => {
   expect(buildSlides([])).toEqual([]);
 });

@@ -31,7 +31,9 @@ function getLeagues({ content }: FeedKeyContext): TeamLeagueId[] {
 function describeGames(games: Game[], day: GameDay): string {
   const week = games[0]?.week;
   if (week !== undefined && games.every((game) => game.week === week)) return `Week ${week}`;
-  if (!games.some((game) => isCurrentGame(game, day))) return 'Coming up';
+  const currentGameCount = games.filter((game) => isCurrentGame(game, day)).length;
+  if (currentGameCount === 0) return 'Coming up';
+  if (currentGameCount < games.length) return 'Results and next games';
   const isEarlierFinal = (game: Game): boolean =>
     game.status === 'final' && getStartMs(game) < day.startMs;
   if (games.every(isEarlierFinal)) return 'Yesterday';

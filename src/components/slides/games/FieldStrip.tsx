@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Ellipse, Line, Rect } from 'react-native-svg';
 
+import { SLIDE_COLORS } from '@/constants/colors';
 import { getTextColorOn } from '@/utils/color';
 import { getTeamColor } from '@/utils/teamColors';
 
@@ -132,12 +133,21 @@ export function FieldStrip({ game, possession, width, height }: FieldStripProps)
         ))}
       </Box>
       <EndZone team={game.home} width={10 * yardWidth} />
+      <Box style={styles.outline} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
+  // Sets an end zone apart from a backdrop in the same team's colour.
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: SLIDE_COLORS.separator,
+  },
   endZone: { alignItems: 'center', justifyContent: 'center' },
   yardNumber: { position: 'absolute', bottom: 8, width: 50 },
 });

@@ -2,7 +2,7 @@ import type { Game } from '@rafters/domain/games/game';
 import { buildGame, buildGameTeam } from '@test/builders/games';
 import { buildSlideContext } from '@test/builders/slideContext';
 import { renderSlide } from '@test/render/renderSlide';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { SLIDE_COLORS } from '@/constants/colors';
 
@@ -14,9 +14,11 @@ const AWAY = buildGameTeam('2', { shortName: 'Lions', score: 17, periodScores: [
 async function renderGames(followKind: 'team' | 'league', games: Game[], viewport = TV) {
   const league = games[0]?.league;
   const follows = [followKind === 'team' ? `team:${league}:1` : `league:${league}`];
-  await renderSlide(
+  renderSlide(
     buildSlideContext({ follows, feeds: { [`scoreboard/${league}`]: { games } }, viewport }),
   );
+  // Icons load their font after the first render.
+  await act(() => Promise.resolve());
 }
 
 describe.each([TV, PHONE])('at $width × $height', (viewport) => {

@@ -13,15 +13,13 @@ export function measureScores({ home, away }: Game): number {
   return String(Math.max(home.score, away.score)).length * DIGIT_WIDTH;
 }
 
-export function Score({
-  game,
-  side,
-  size,
-}: {
+export interface ScoreProps {
   game: Game;
   side: Side;
   size: number;
-}): ReactElement {
+}
+
+export function Score({ game, side, size }: ScoreProps): ReactElement {
   const { score } = game[side];
   return (
     <PulseOnChange value={score}>

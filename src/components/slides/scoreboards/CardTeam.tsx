@@ -7,7 +7,7 @@ import { measureText } from '@rafters/domain/text/measureText';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { measureScores, Score } from '../games/Score';
+import { measureScores, Score, type ScoreProps } from '../games/Score';
 import { TeamName } from '../games/TeamName';
 import { Box, Row } from '../shared/Box';
 import { SlideIcon } from '../shared/SlideIcon';
@@ -22,15 +22,7 @@ interface CardTeamProps extends Size {
 }
 
 /** The score of a game that has started; before that, the team's record. */
-function ScoreOrRecord({
-  game,
-  side,
-  size,
-}: {
-  game: Game;
-  side: Side;
-  size: number;
-}): ReactElement {
+function ScoreOrRecord({ game, side, size }: ScoreProps): ReactElement {
   if (hasStarted(game)) return <Score game={game} side={side} size={size} />;
   return (
     <SlideText size={getRecordSize(size)} font="numeralBold" color="textSecondary">
