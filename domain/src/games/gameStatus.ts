@@ -42,7 +42,7 @@ export function getGameDate(game: Game, timeZone: string): CalendarDate {
 }
 
 /** Returns "7:05 PM" for today, "Sat 7:05 PM" or "Sat · TBD". */
-export function formatGameStart(game: Game, clock: Clock): string {
+function formatGameStart(game: Game, clock: Clock): string {
   return game.isTimeTbd
     ? joinDetails(formatDay(getGameDate(game, clock.timeZone), clock), 'TBD')
     : formatDayAndTime(Date.parse(game.startUtc), clock);

@@ -4,6 +4,7 @@ import {
   ESPN_RANKINGS,
   ESPN_SCHEDULE,
   ESPN_SCOREBOARD,
+  ESPN_TEAMS,
   type EspnEventOptions,
 } from '@test/fixtures/games';
 
@@ -166,4 +167,11 @@ test("the poll is the AP's, also when the playoff committee's comes first", asyn
       { rank: 4, previousRank: undefined, record: '11-1', team: { id: '1', shortName: 'Miami' } },
     ],
   });
+});
+
+test('a team list gives ids, names and colours', async () => {
+  expect(await createProvider(ESPN_TEAMS).getTeams('nfl')).toMatchObject([
+    { id: '1', name: 'Team 1', color: '#0076b6' },
+    { id: '2', name: 'Team 2', color: '#0076b6' },
+  ]);
 });
