@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
 
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
@@ -12,7 +13,8 @@ import type { Services } from '@/services/services';
 // src/app is for the dev entry.
 const routes = require.context('./app', true, /\.tsx?$/);
 
-export function registerApp(services: Services): void {
+/** `overlay` is drawn over the app, for a service that has an interface of its own. */
+export function registerApp(services: Services, overlay?: ReactNode): void {
   void SplashScreen.preventAutoHideAsync();
   // By default NetInfo polls a Google address. Our own requests show whether the backend is reachable.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -20,6 +22,7 @@ export function registerApp(services: Services): void {
     return (
       <ServicesContext value={services}>
         <ExpoRoot context={routes} />
+        {overlay}
       </ServicesContext>
     );
   });

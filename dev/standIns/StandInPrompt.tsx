@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -30,35 +30,29 @@ export function promptForChoice<Choice extends string>(
   });
 }
 
-/** Wraps the app and shows the current prompt over it. */
-export function StandInPromptHost({ children }: { children?: ReactNode }): ReactElement {
+export function StandInPrompt(): ReactElement | null {
   const prompt = usePromptStore((state) => state.prompt);
+  if (!prompt) return null;
   return (
-    <View style={styles.host}>
-      {children}
-      {prompt && (
-        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Card style={styles.sheet} testID="stand-in-prompt">
-            <Text variant="heading" role="heading" align="center">
-              {prompt.title}
-            </Text>
-            {prompt.choices.map((choice, index) => (
-              <Button
-                key={choice}
-                label={choice}
-                variant={index === 0 ? 'primary' : 'outline'}
-                onPress={() => prompt.onChoose(choice)}
-              />
-            ))}
-          </Card>
-        </View>
-      )}
+    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <Card style={styles.sheet} testID="stand-in-prompt">
+        <Text variant="heading" role="heading" align="center">
+          {prompt.title}
+        </Text>
+        {prompt.choices.map((choice, index) => (
+          <Button
+            key={choice}
+            label={choice}
+            variant={index === 0 ? 'primary' : 'outline'}
+            onPress={() => prompt.onChoose(choice)}
+          />
+        ))}
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { flex: 1 },
   scrim: {
     alignItems: 'center',
     justifyContent: 'center',

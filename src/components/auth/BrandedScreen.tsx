@@ -5,10 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { THEME_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
-import { createThemedStyles, useThemeColors } from '@/hooks/useTheme';
+import { createThemedStyles, useThemeName } from '@/hooks/useTheme';
 
 import { SAMPLE_ASPECT_RATIO, SampleSlide } from './SampleSlide';
+
+const GLOW_COLORS = {
+  dark: ['#40201f', THEME_COLORS.dark.background],
+  light: [THEME_COLORS.light.surfaceRaised, THEME_COLORS.light.background],
+} as const;
 
 const MAX_WIDTH = 460;
 const MIN_SAMPLE_WIDTH = 200;
@@ -36,7 +42,7 @@ export function BrandedScreen({
   onResize,
 }: BrandedScreenProps): ReactElement {
   const styles = useStyles();
-  const { negativeFill } = useThemeColors();
+  const glowColors = GLOW_COLORS[useThemeName()];
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const freeHeight = height - insets.top - insets.bottom - HEADER_HEIGHT - contentHeight;
@@ -48,7 +54,7 @@ export function BrandedScreen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <LinearGradient colors={[`${negativeFill}30`, `${negativeFill}00`]} style={styles.glow} />
+      <LinearGradient colors={glowColors} style={styles.glow} />
       <ScrollView
         ref={scrollRef}
         style={safeArea}

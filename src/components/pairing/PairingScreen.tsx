@@ -1,15 +1,15 @@
 import { getSlideLayout } from '@rafters/domain/slides/layout';
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SlideLayoutContext } from '@/components/slides/shared/slideEnvironment';
-import { Button } from '@/components/ui/Button';
+import { useKeepAwakeWhileVisible } from '@/hooks/display/useKeepAwakeWhileVisible';
 import { ThemeOverrideContext } from '@/hooks/useTheme';
 import { clearUnpairReason, useSessionStore } from '@/store/sessionStore';
 
+import { PairingButton } from './PairingButton';
 import { PairingLayout } from './PairingLayout';
 import { usePairing } from './usePairing';
 
@@ -21,7 +21,7 @@ function returnToSignIn(): void {
 
 /** Code sign-in. */
 export function PairingScreen(): ReactElement {
-  useKeepAwake('pairing', { suppressDeactivateWarnings: true });
+  useKeepAwakeWhileVisible();
   const layout = getSlideLayout(useWindowDimensions(), useSafeAreaInsets());
   const unpairReason = useSessionStore((state) => state.unpairReason);
   const { retry, ...state } = usePairing();
@@ -29,21 +29,10 @@ export function PairingScreen(): ReactElement {
   const actions = (
     <>
       {state.problem && (
-        <Button
-          label="Try again"
-          icon="refresh"
-          variant="plain"
-          hasTVPreferredFocus
-          onPress={retry}
-        />
+        <PairingButton label="Try again" icon="refresh" hasTVPreferredFocus onPress={retry} />
       )}
       {!Platform.isTV && (
-        <Button
-          label="Sign in instead"
-          icon="person-outline"
-          variant="plain"
-          onPress={returnToSignIn}
-        />
+        <PairingButton label="Sign in instead" icon="person-outline" onPress={returnToSignIn} />
       )}
     </>
   );
