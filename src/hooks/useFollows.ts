@@ -4,6 +4,7 @@ import {
   getFollowId,
   MAX_FOLLOW_LABEL_LENGTH,
 } from '@rafters/domain/account/follows';
+import { truncateText } from '@rafters/domain/text/formatText';
 import { useCallback, useMemo } from 'react';
 
 import { showToast } from '@/store/toastStore';
@@ -36,7 +37,7 @@ export function useFollows(): FollowActions {
         id: getFollowId({ kind, ref }),
         kind,
         ref,
-        label: label.slice(0, MAX_FOLLOW_LABEL_LENGTH),
+        label: truncateText(label, MAX_FOLLOW_LABEL_LENGTH),
         sort: Date.now(),
       };
       void write((database) =>

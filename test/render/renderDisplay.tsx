@@ -5,6 +5,7 @@ import {
 } from '@rafters/domain/account/devices';
 import type { Game } from '@rafters/domain/games/game';
 import { act, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DisplayScreen } from '@/components/display/DisplayScreen';
@@ -38,13 +39,17 @@ export function buildLiveGameFeeds(score: number, fields: Partial<Game> = {}) {
   return { 'scoreboard/nhl': { games: [game] }, 'schedule/nhl/1': { games: [] } };
 }
 
-/** Renders a paired display. Messages are named by their text: slide "A" has the id `message/A`. */
-export function renderDisplay({
-  texts = '',
-  preferences,
-  ...options
-}: RenderScreenOptions & { texts?: string; preferences?: Partial<DisplayPreferences> } = {}) {
-  return renderScreen(<DisplayScreen />, {
+interface RenderDisplayOptions extends RenderScreenOptions {
+  /** One message per character: "A" is the slide `message/A`. */
+  texts?: string;
+  preferences?: Partial<DisplayPreferences>;
+  /** Called for every commit inside the display. */
+  onRender?: () => void;
+}
+
+export function renderDisplay({ texts = '', preferences, onRender = () => undefined, ...options }: RenderDisplayOptions = {}) {
+  const display = <Profiler id="display" onRender={onRender}><DisplayScreen /></Profiler>;
+  return renderScreen(display, {
     deviceId: TEST_DEVICE.id,
     messages: [...texts].map((text) => ({ id: text, text })),
     records: { devices: [{ ...TEST_DEVICE, ...preferences }] },

@@ -1,14 +1,12 @@
+import { MAX_PAGES_PER_CYCLE } from '../rotation/cyclePages';
 import type { Slide } from '../slides/buildSlides';
-import { joinDetails } from '../text/formatText';
+import { joinDetails, truncateText } from '../text/formatText';
 import { type DisplayReport, MAX_REPORTED_SLIDE_COUNT } from './remote';
 
 const MAX_LABEL_LENGTH = 80;
 
 function getSlideLabel({ label, title, subtitle }: Slide): string {
-  // Splitting by code point keeps an emoji whole.
-  return [...(label ?? joinDetails(title, subtitle)).replace(/\s+/g, ' ')]
-    .slice(0, MAX_LABEL_LENGTH)
-    .join('');
+  return truncateText((label ?? joinDetails(title, subtitle)).replace(/\s+/g, ' '), MAX_LABEL_LENGTH);
 }
 
 export function createDisplayReport(
@@ -18,7 +16,7 @@ export function createDisplayReport(
 ): DisplayReport {
   // Later pages are left out of the owner's list, which a long table would otherwise fill.
   const listedSlides = slides.filter(
-    (slide) => !slide.page?.index || slide.page.count <= 3 || slide === current,
+    (slide) => !slide.page?.index || slide.page.count <= MAX_PAGES_PER_CYCLE || slide === current,
   );
   return {
     slideId: current?.id ?? null,

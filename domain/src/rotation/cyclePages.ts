@@ -1,6 +1,6 @@
 import type { SlidePage } from '../slides/slideSource';
 
-const MAX_PAGES_PER_CYCLE = 3;
+export const MAX_PAGES_PER_CYCLE = 3;
 
 /**
  * Long content shows its first page and the next two unseen pages in each cycle, so that all of it

@@ -19,3 +19,12 @@ export function formatOrdinal(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Counts and cuts by code point, as the schemas and the rules do, so an emoji is never split. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}

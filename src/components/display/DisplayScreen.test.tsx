@@ -56,6 +56,18 @@ describe('rotation', () => {
     expect(getCurrentSlideId()).toBe('message/A');
   });
 
+  test('polls and heartbeats that bring nothing new render nothing during a hold', async () => {
+    jest.useFakeTimers({ now: Date.parse('2027-01-12T00:42Z') });
+    const onRender = jest.fn();
+    await renderDisplay({ follows: [GAME_FOLLOW], feeds: buildLiveGameFeeds(3), rotation: { holdSeconds: 120 }, onRender });
+    await advanceTime(1000);
+    onRender.mockClear();
+
+    await advanceTime(55_000);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
   test('a shorter hold applies to the current slide', async () => {
     const { database } = await renderDisplay({ texts: 'AB', rotation: { holdSeconds: 120 } });
     await advanceTime(30_000);

@@ -10,6 +10,7 @@ import { navigateBack } from '@/components/ui/ScreenHeader';
 import { THEME_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useAccount } from '@/hooks/useAccount';
+import { useControlScale } from '@/hooks/useControlScale';
 import { useServices } from '@/hooks/useServices';
 
 /** Steps through the slides, resumes, or leaves: to Home for the owner, by signing out for a display. */
@@ -20,12 +21,13 @@ export function PausedControls({
 }): ReactElement {
   const { auth } = useServices();
   const isPaired = useAccount().session.deviceId !== null;
+  const controlScale = useControlScale('bottom');
   const insets = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
   const sendCommand = (type: RemoteAction['type']): void => onCommand({ type, slideId: null });
   return (
     <View style={[styles.host, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, controlScale]}>
         <IconButton
           icon="play-skip-back"
           label="Previous slide"

@@ -6,6 +6,7 @@ import {
   messageInputSchema,
 } from '@rafters/domain/account/messages';
 import { createMessageSlide } from '@rafters/domain/messages/messageSlides';
+import { countCharacters, truncateText } from '@rafters/domain/text/formatText';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -78,7 +79,7 @@ export function MessageEditorScreen({ messageId }: { messageId: string }): React
     setIsDone(true);
   }
 
-  const previewText = text.trim().slice(0, MAX_MESSAGE_LENGTH) || 'Your message';
+  const previewText = truncateText(text.trim(), MAX_MESSAGE_LENGTH) || 'Your message';
   return (
     <Screen
       title={isNew ? 'New message' : 'Edit message'}
@@ -105,7 +106,7 @@ export function MessageEditorScreen({ messageId }: { messageId: string }): React
         label="Message"
         placeholder="Happy hour until 7"
         multiline
-        hint={`${text.trim().length} / ${MAX_MESSAGE_LENGTH}`}
+        hint={`${countCharacters(text.trim())} / ${MAX_MESSAGE_LENGTH}`}
       />
       <SegmentedControl
         label="Color theme"

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useControlScale } from '@/hooks/useControlScale';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -34,6 +35,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const controlScale = useControlScale('center');
   return (
     <Modal
       visible={isVisible}
@@ -48,7 +50,7 @@ export function Dialog({
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"
         >
-          <View style={styles.dialog}>
+          <View style={[styles.dialog, controlScale]}>
             <Text variant="heading" role="heading" align="center">
               {title}
             </Text>
