@@ -7,5 +7,7 @@ const TV_SCALE = 1.6;
 /** Enlarges phone-sized controls on a screen that is 1920 points wide, as tvOS is. */
 export function useControlScale(transformOrigin: string): ViewStyle | undefined {
   const { width } = useWindowDimensions();
-  return width > MAX_HANDHELD_WIDTH ? { transformOrigin, transform: [{ scale: TV_SCALE }] } : undefined;
+  return width > MAX_HANDHELD_WIDTH
+    ? { transformOrigin, transform: [{ scale: TV_SCALE }] }
+    : undefined;
 }

@@ -47,8 +47,17 @@ interface RenderDisplayOptions extends RenderScreenOptions {
   onRender?: () => void;
 }
 
-export function renderDisplay({ texts = '', preferences, onRender = () => undefined, ...options }: RenderDisplayOptions = {}) {
-  const display = <Profiler id="display" onRender={onRender}><DisplayScreen /></Profiler>;
+export function renderDisplay({
+  texts = '',
+  preferences,
+  onRender = () => undefined,
+  ...options
+}: RenderDisplayOptions = {}) {
+  const display = (
+    <Profiler id="display" onRender={onRender}>
+      <DisplayScreen />
+    </Profiler>
+  );
   return renderScreen(display, {
     deviceId: TEST_DEVICE.id,
     messages: [...texts].map((text) => ({ id: text, text })),

@@ -6,7 +6,10 @@ import { type DisplayReport, MAX_REPORTED_SLIDE_COUNT } from './remote';
 const MAX_LABEL_LENGTH = 80;
 
 function getSlideLabel({ label, title, subtitle }: Slide): string {
-  return truncateText((label ?? joinDetails(title, subtitle)).replace(/\s+/g, ' '), MAX_LABEL_LENGTH);
+  return truncateText(
+    (label ?? joinDetails(title, subtitle)).replace(/\s+/g, ' '),
+    MAX_LABEL_LENGTH,
+  );
 }
 
 export function createDisplayReport(

@@ -59,7 +59,12 @@ describe('rotation', () => {
   test('polls and heartbeats that bring nothing new render nothing during a hold', async () => {
     jest.useFakeTimers({ now: Date.parse('2027-01-12T00:42Z') });
     const onRender = jest.fn();
-    await renderDisplay({ follows: [GAME_FOLLOW], feeds: buildLiveGameFeeds(3), rotation: { holdSeconds: 120 }, onRender });
+    await renderDisplay({
+      follows: [GAME_FOLLOW],
+      feeds: buildLiveGameFeeds(3),
+      rotation: { holdSeconds: 120 },
+      onRender,
+    });
     await advanceTime(1000);
     onRender.mockClear();
 
