@@ -65,11 +65,15 @@ export function getFollowedTeams(follows: readonly Follow[]): FollowedTeam[] {
 }
 
 /** A soccer club has one id in every competition, so a follow in one applies to the others. */
-const CLUB_COMPETITIONS: readonly GameLeagueId[] = ['epl', 'ucl'];
+export function getSharedCompetitions<League extends GameLeagueId>(
+  league: League,
+): (League | 'epl' | 'ucl')[] {
+  return league === 'epl' || league === 'ucl' ? ['epl', 'ucl'] : [league];
+}
 
 /** Returns the ids of the followed teams that can appear in `league`. */
 export function getFollowedTeamIds(follows: readonly Follow[], league: GameLeagueId): string[] {
-  const leagues = CLUB_COMPETITIONS.includes(league) ? CLUB_COMPETITIONS : [league];
+  const leagues = getSharedCompetitions(league);
   return getFollowedTeams(follows)
     .filter((team) => leagues.includes(team.league))
     .map((team) => team.teamId);

@@ -1,4 +1,4 @@
-import type { FollowedTeam } from '../account/follows';
+import { type FollowedTeam, getSharedCompetitions } from '../account/follows';
 import { groupBy, isDefined } from '../collections/arrays';
 import { memoizeByIdentity } from '../collections/memoize';
 import { type FeedDataByKey, type FeedKey, getFeedData } from '../feeds/feedKey';
@@ -14,11 +14,6 @@ export interface SourcedGame {
 }
 
 export type LeagueTeam = FollowedTeam & { league: TeamLeagueId };
-
-/** A club has one id in the Premier League and the Champions League, so a follow covers both. */
-function getSharedCompetitions(league: TeamLeagueId): TeamLeagueId[] {
-  return league === 'epl' || league === 'ucl' ? ['epl', 'ucl'] : [league];
-}
 
 /** Returns the scoreboards that can list the team, then its schedule: the freshest source first. */
 export function getTeamFeedKeys({ league, teamId }: LeagueTeam): FeedKey<GameList>[] {

@@ -4,12 +4,11 @@ import { measureText } from '@rafters/domain/text/measureText';
 import type { ReactElement } from 'react';
 
 import { Row } from '../shared/Box';
-import { SlideText } from '../shared/SlideText';
+import { SlideText, UPPERCASE_LETTER_SPACING } from '../shared/SlideText';
 
 /** Relative to the name's font size. */
 const RANK_SIZE_RATIO = 0.66;
 const RANK_GAP_RATIO = 0.2;
-const UPPERCASE_LETTER_SPACING = 0.04;
 
 /** Returns the width of the rank and the name at font size 1. */
 function measureName({ shortName, apRank }: GameTeam, isUppercase: boolean): number {

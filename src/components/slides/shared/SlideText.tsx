@@ -10,7 +10,7 @@ import { FONT_STYLES, getLineHeightRatio } from '@/constants/fonts';
 import { scaleStyle } from './scaleStyle';
 import { useSlideLayout } from './slideEnvironment';
 
-const UPPERCASE_LETTER_SPACING = 0.04;
+export const UPPERCASE_LETTER_SPACING = 0.04;
 
 export interface SlideTextProps {
   /** In canvas units; never drawn under `MIN_FONT_SIZE`. */
