@@ -1,6 +1,5 @@
 import { memoizeByIdentity } from '../collections/memoize';
 import type { Poll, PollEntry } from '../games/gameFeeds';
-import { joinDetails } from '../text/formatText';
 import { DAY_MS } from '../time/durations';
 import { EASTERN_TIME_ZONE, formatCalendarDate, getCalendarDate } from '../time/zonedTime';
 import { EMPTY_CELL } from './columns';
@@ -43,7 +42,8 @@ export const getPollView = memoizeByIdentity((poll: Poll): TableView => {
     }));
   return {
     id: 'poll',
-    name: joinDetails(poll.weekLabel, poll.publishedUtc && formatPollDate(poll.publishedUtc)),
+    // The week is left out: the provider restarts its count in the postseason.
+    name: poll.publishedUtc ? formatPollDate(poll.publishedUtc) : '',
     columns: [
       { label: 'REC', isPrimary: true },
       { label: 'PTS', isOptional: true },

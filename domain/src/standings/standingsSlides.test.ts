@@ -236,7 +236,6 @@ describe('college conferences', () => {
 describe('AP Top 25', () => {
   const poll: Poll = {
     publishedUtc: '2027-01-11T08:00Z',
-    weekLabel: 'Week 11',
     ranks: [
       { rank: 1, previousRank: 3, team: buildTeam('1') },
       { rank: 2, previousRank: 2, team: buildTeam('2') },
@@ -252,7 +251,7 @@ describe('AP Top 25', () => {
   test("the subtitle has the poll's US date in any time zone", () => {
     const [slide] = buildPollSlides(poll, { profile: { timeZone: 'Pacific/Honolulu' } });
 
-    expect(slide?.subtitle).toBe('College Basketball · Week 11 · Jan 11');
+    expect(slide?.subtitle).toBe('College Basketball · Jan 11');
   });
 
   test('each team has its movement', () => {

@@ -1,9 +1,10 @@
+import type { Team } from '@rafters/domain/games/game';
 import type { TableCell, TableRow } from '@rafters/domain/standings/table';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SLIDE_COLORS } from '@/constants/colors';
-import { addAlpha } from '@/utils/color';
+import { addAlpha, getColorDistance } from '@/utils/color';
 import { getTeamTint } from '@/utils/teamColors';
 
 import { Box, Row } from '../shared/Box';
@@ -13,6 +14,15 @@ import { SlideTeamBadge } from '../shared/SlideTeamBadge';
 import { SlideText } from '../shared/SlideText';
 import { ClinchMark } from './ClinchMark';
 import { ARROW_RATIO, getAnnotationWidth, type TableMetrics } from './tableMetrics';
+
+const MIN_HIGHLIGHT_DISTANCE = 30;
+
+/** A team whose colour is close to the panel's is highlighted in its alternate colour. */
+function getHighlightTint(team: Team): string {
+  const tint = getTeamTint(team);
+  const isDistinct = getColorDistance(tint, SLIDE_COLORS.surface) >= MIN_HIGHLIGHT_DISTANCE;
+  return isDistinct ? tint : getTeamTint({ color: team.alternateColor });
+}
 
 interface TeamRowProps {
   row: TableRow;
@@ -25,7 +35,7 @@ interface TeamRowProps {
 export function TeamRow({ row, height, metrics, isFollowed, apRank }: TeamRowProps): ReactElement {
   const { fontSize, smallFontSize, padding, gap, rankWidth, badgeSize, nameWidth } = metrics;
   const { team, zone } = row;
-  const tint = isFollowed ? getTeamTint(team) : undefined;
+  const tint = isFollowed ? getHighlightTint(team) : undefined;
   return (
     <Row
       style={[styles.row, isFollowed && styles.followedRow, { height, paddingHorizontal: padding }]}
@@ -96,7 +106,6 @@ function CellContent({ cell, fontSize, isPrimary }: CellContentProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: SLIDE_COLORS.separator },
-  // Keeps the row distinct when the team's colour is close to the panel's.
   followedRow: { backgroundColor: SLIDE_COLORS.surfaceRaised },
   zone: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 7 },
   name: { flexShrink: 1 },

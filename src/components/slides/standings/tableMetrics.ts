@@ -82,7 +82,9 @@ export function getTableMetrics(page: TablePage, apRanks: Record<string, number>
     const rankWidth = tableWidth < MIN_WIDTH_WITH_RANK ? 0 : fontSize * RANK_RATIO + gap;
     const badgeSize = Math.min(fontSize * BADGE_RATIO, rowHeight - 10);
     const getTextWidth = ({ labelWidth, cellWidth }: (typeof columns)[number]): number =>
-      Math.ceil(Math.max(labelWidth * smallFontSize, Math.max(cellWidth, MIN_CELL_RATIO) * fontSize));
+      Math.ceil(
+        Math.max(labelWidth * smallFontSize, Math.max(cellWidth, MIN_CELL_RATIO) * fontSize),
+      );
     const nameFontSize = Math.max(MIN_FONT_SIZE, fontSize * MIN_NAME_RATIO);
     const minNameWidth = Math.max(
       ...names.map(
