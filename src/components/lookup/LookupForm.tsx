@@ -30,7 +30,7 @@ export function LookupForm({
 }: LookupFormProps): ReactElement {
   const { refSchema, maxCount } = LOOKUP_KINDS[kind];
   const { follows } = useLookupFollows(kind);
-  const { control, handleSubmit, setError, reset, formState } = useForm({
+  const { control, handleSubmit, getValues, setError, reset, formState } = useForm({
     resolver: zodResolver(z.object({ query: refSchema })),
     defaultValues: { query: '' },
   });
@@ -43,10 +43,12 @@ export function LookupForm({
   }
 
   const submitForm = handleSubmit(async ({ query: ref }) => {
+    const submittedText = getValues('query');
     const failure = await getSubmitFailure(ref);
     playHaptic(failure ? 'error' : 'success');
     if (failure) setError('query', { message: getLookupMessage(kind, ref, failure) });
-    else reset();
+    // The owner may have typed the next entry while the request ran.
+    else if (getValues('query') === submittedText) reset();
   });
 
   function submitOnce(): void {

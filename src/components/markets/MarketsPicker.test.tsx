@@ -20,6 +20,18 @@ test('adds a symbol typed in lower case, and clears the field', async () => {
   expect(screen.getByLabelText('Ticker symbol')).toHaveDisplayValue('');
 });
 
+test('keeps the next symbol, typed while the last one is being added', async () => {
+  const addSymbol = () => {
+    fireEvent.changeText(screen.getByLabelText('Ticker symbol'), 'NK');
+    return { symbol: 'AAPL', name: 'Apple Inc.' };
+  };
+  await renderScreen(<MarketsPicker />, { handlers: { addSymbol } });
+
+  await submitSymbol('AAPL');
+
+  expect(screen.getByLabelText('Ticker symbol')).toHaveDisplayValue('NK');
+});
+
 test('blocks a 26th symbol with a limit message', async () => {
   const follows = Array.from({ length: 25 }, (_, index) => `symbol:S${index}`);
   await renderScreen(<MarketsPicker />, { follows });

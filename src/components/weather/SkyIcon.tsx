@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 const COLORS = {
   sun: '#ffd23f',
-  moon: '#f3ecc9',
+  moon: '#f5d983',
   cloud: '#f4f7fb',
   darkCloud: '#aab6c6',
   water: '#7db8ff',
@@ -123,7 +123,7 @@ function Artwork({ sky, isDay }: { sky: Sky; isDay: boolean }): ReactElement {
   }
 }
 
-export interface SkyIconProps {
+interface SkyIconProps {
   sky: Sky;
   isDay: boolean;
   /** In dp. */

@@ -21,6 +21,8 @@ export function SessionLine({ quote, size }: { quote: Quote; size: number }): Re
   // An index or a fund has no extended hours, so it is closed whenever it is not open.
   const session = extended?.session ?? (isOpen ? 'regular' : 'closed');
 
+  const tradeTime = formatTradeTime(Date.parse(extended?.asOf ?? quote.asOf), clock);
+
   return (
     <Row style={[styles.line, { height: getSessionLineHeight(size) }]}>
       <SlideText size={size} font="light" color="textSecondary">
@@ -35,7 +37,7 @@ export function SessionLine({ quote, size }: { quote: Quote; size: number }): Re
         </>
       )}
       <SlideText size={size} font="light" color="textSecondary" style={styles.time}>
-        {formatTradeTime(Date.parse(extended?.asOf ?? quote.asOf), clock)}
+        {extended ? tradeTime : `As of ${tradeTime}`}
       </SlideText>
     </Row>
   );
