@@ -72,7 +72,7 @@ export const subscribeShots: ScreenShot[] = [
 ];
 
 export const accountShots: ScreenShot[] = [
-  { name: 'account', path: '/account', prepare: (page) => waitForText(page, 'Active') },
+  { name: 'account-tab', path: '/account', prepare: (page) => waitForText(page, 'Active') },
   {
     name: 'account-sign-out',
     path: '/account',
@@ -112,6 +112,7 @@ export const codeSignInShots: ScreenShot[] = [
     name: 'code-sign-in-lapsed',
     role: 'display',
     prepare: async (page, { uid }) => {
+      await waitForText(page, 'Choose content');
       await writeEntitlement(uid, ENDED_ENTITLEMENT);
       await waitForText(page, 'New code in');
     },
