@@ -2,13 +2,20 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './dev/scripts/chromium';
 
+const LAYOUT_SPEC = 'slide-layout.spec.ts';
+
 /** Run through `npm run test:e2e`, which starts the emulators and serves the web build. */
 export default defineConfig({
   testDir: 'test/e2e',
   timeout: 90_000,
   expect: { timeout: 10_000 },
-  // The feed cache is shared by all accounts, so one test's published feed would reach another.
-  workers: 1,
+  workers: 2,
+  projects: [
+    // The feed cache is shared by all accounts, so one test's published feed would reach another.
+    { name: 'app', testIgnore: LAYOUT_SPEC, workers: 1 },
+    // The gallery uses no server, so it runs while the app's tests wait for slides.
+    { name: 'layout', testMatch: LAYOUT_SPEC, workers: 1 },
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
