@@ -23,7 +23,7 @@ const FOOTERLESS_PADDING = 4;
 const SIDE_STATUS_WIDTH_IN_UNITS = 4;
 const MIN_WIDTH_WITH_SIDE_STATUS = 500;
 /** A flatter card shows larger text with its status at the side than with a footer. */
-const MAX_ASPECT_RATIO_WITH_FOOTER = 4.2;
+const MAX_ASPECT_RATIO_WITH_FOOTER = 3.8;
 
 export const MIN_HEIGHT_WITH_FOOTER = (MIN_UNIT + 2) * HEIGHT_IN_ROWS;
 

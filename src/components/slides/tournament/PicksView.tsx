@@ -11,7 +11,7 @@ import { PickGame } from './PickGame';
 import { PickHeader } from './PickHeader';
 import { PathList, PathStrip } from './PickPath';
 
-const MIN_HEIGHT_WITH_LIST = 560;
+const MIN_HEIGHT_WITH_LIST = 630;
 /** A card this much wider than high puts its path beside the summary. */
 const MIN_SPLIT_ASPECT_RATIO = 1.6;
 const LIST_HEIGHT_RATIO = 0.55;
