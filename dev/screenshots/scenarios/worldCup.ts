@@ -1,12 +1,6 @@
-import type { Slide } from '@rafters/domain/slides/buildSlides';
-import { getStandingsKey } from '@rafters/domain/standings/standings';
-
 import { createContent } from '../../seed/createContent';
 import { GAME_DURATION_MS } from '../../seed/games/simulateGame';
-import {
-  getSeededWorldCupStandings,
-  simulateWorldCup,
-} from '../../seed/worldCup/seededWorldCupProvider';
+import { simulateWorldCup } from '../../seed/worldCup/seededWorldCupProvider';
 import { DEFAULT_SCENARIO_TIME, type Scenario } from '../scenario';
 
 /** Bosnia-Herzegovina, the longest name. */
@@ -24,8 +18,7 @@ function createScenario(
     kind: 'worldCup',
     content: createContent({ follows: ['league:world-cup', `team:world-cup:${teamId}`] }),
     now,
-    feeds: { [getStandingsKey('world-cup')]: getSeededWorldCupStandings(Date.parse(now)) },
-    selectSlides: (slides: Slide[]) =>
+    selectSlides: (slides) =>
       slides.filter(({ id }) => slideIds.includes(id.replace('world-cup/', ''))),
   };
 }

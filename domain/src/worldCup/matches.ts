@@ -1,5 +1,4 @@
 import { type Follow, getFollowedTeamIds } from '../account/follows';
-import { deduplicateBy } from '../collections/arrays';
 import { memoizeByIdentity } from '../collections/memoize';
 import { type FeedDataByKey, getFeedData } from '../feeds/feedKey';
 import type { Game, GameTeam, Team } from '../games/game';
@@ -38,18 +37,22 @@ export interface WorldCupTeam extends Team {
   groupName?: string;
 }
 
-/** Returns the edition's teams by name. */
-export const getWorldCupTeams = memoizeByIdentity((worldCup: WorldCup): WorldCupTeam[] => {
-  // Reversed, because the last entry is kept and only a group match names the group.
-  const teams = [...getMatches(worldCup)]
-    .reverse()
-    .flatMap(({ game, groupName }) =>
-      getKnownTeams(game).map((team) => ({ ...toTeam(team), groupName })),
-    );
-  return deduplicateBy(teams, ({ id }) => id).sort((first, second) =>
-    first.name.localeCompare(second.name, 'en'),
-  );
+export const getTeamsById = memoizeByIdentity((worldCup: WorldCup): Map<string, WorldCupTeam> => {
+  const teamsById = new Map<string, WorldCupTeam>();
+  for (const { game, groupName } of getMatches(worldCup)) {
+    for (const team of getKnownTeams(game)) {
+      if (!teamsById.has(team.id)) teamsById.set(team.id, { ...toTeam(team), groupName });
+    }
+  }
+  return teamsById;
 });
+
+/** Returns the edition's teams by name. */
+export const getWorldCupTeams = memoizeByIdentity((worldCup: WorldCup): WorldCupTeam[] =>
+  [...getTeamsById(worldCup).values()].sort((first, second) =>
+    first.name.localeCompare(second.name, 'en'),
+  ),
+);
 
 export function getTeamMatches(worldCup: WorldCup, teamId: string): WorldCupMatch[] {
   return getMatches(worldCup).filter(({ game }) => findGameTeam(game, teamId));

@@ -7,7 +7,6 @@ import { getKnownTeams } from '../playoffs/series';
 import type { Spotlight } from '../playoffs/spotlight';
 import type { SlideLayout } from '../slides/layout';
 import { getPageFields, type SlideBase, type SlideSource } from '../slides/slideSource';
-import { createGroupsView } from '../standings/leagueViews';
 import { paginateView, type TablePage } from '../standings/paginateView';
 import { getStandingsKey, type Standings } from '../standings/standings';
 import { joinDetails } from '../text/formatText';
@@ -17,6 +16,7 @@ import {
   formatCalendarDate,
   getCalendarDate,
 } from '../time/zonedTime';
+import { getGroupsView } from './groupsView';
 import {
   type BracketSection,
   createMatchCard,
@@ -24,7 +24,7 @@ import {
   getCurrentStage,
   getOpeningSections,
 } from './knockoutViews';
-import { getMatches, getWorldCupTeams } from './matches';
+import { getMatches, getTeamsById } from './matches';
 import { getTeamCampaign, getWorldCupChampion, type TeamCampaign } from './teamCampaign';
 import { STAGE_NAMES, WORLD_CUP_KEY, type WorldCup, type WorldCupMatch } from './worldCup';
 
@@ -67,9 +67,8 @@ function getEditionStandings({ worldCup, standings }: Inputs): Standings | undef
 
 function createTeamViews(inputs: Inputs, teamIds: string[]): View[] {
   const { worldCup } = inputs;
-  const teams = getWorldCupTeams(worldCup);
   return teamIds
-    .flatMap((teamId) => teams.filter(({ id }) => id === teamId))
+    .flatMap((teamId) => getTeamsById(worldCup).get(teamId) ?? [])
     .map((team) => {
       const campaign = getTeamCampaign(worldCup, team, getEditionStandings(inputs));
       const isLive = campaign.matches.some(({ game }) => game.status === 'live');
@@ -120,21 +119,15 @@ function createMatchDayViews({ worldCup, today }: Inputs, teamIds: string[]): Vi
 }
 
 function createGroupViews(inputs: Inputs, followedTeamIds: string[]): View[] {
-  const teamsById = new Map(getWorldCupTeams(inputs.worldCup).map((team) => [team.id, team]));
-  // The tables' own teams have no colours.
-  const groups = (getEditionStandings(inputs)?.groups ?? []).map((group) => ({
-    ...group,
-    rows: group.rows.map((row) => ({ ...row, team: teamsById.get(row.team.id) ?? row.team })),
-  }));
-  return paginateView(createGroupsView('world-cup', groups, 'Groups'), inputs.layout).map(
-    (tablePage) => {
-      const letters = tablePage.grid.flat().map(({ title = '' }) => title.replace('Group ', ''));
-      return {
-        subtitle: letters.length > 1 ? `Groups ${letters[0]} to ${letters.at(-1)}` : 'Groups',
-        content: { view: 'groups', tablePage, followedTeamIds },
-      };
-    },
-  );
+  const standings = getEditionStandings(inputs);
+  if (!standings) return [];
+  return paginateView(getGroupsView(standings, inputs.worldCup), inputs.layout).map((tablePage) => {
+    const letters = tablePage.grid.flat().map(({ title = '' }) => title.replace('Group ', ''));
+    return {
+      subtitle: letters.length > 1 ? `Groups ${letters[0]} to ${letters.at(-1)}` : 'Groups',
+      content: { view: 'groups', tablePage, followedTeamIds },
+    };
+  });
 }
 
 function createThirdPlaceViews({ worldCup }: Inputs, teamIds: string[]): View[] {

@@ -1,7 +1,7 @@
 import type { PlayoffLeagueId } from '@rafters/domain/playoffs/playoffFormats';
 
 import { createFakeHttpClient } from '../../../../../test/fakes/fakeHttpClient';
-import { buildEspnEvent } from '../../../../../test/fixtures/games';
+import { buildEspnEvent, buildEspnTeam } from '../../../../../test/fixtures/games';
 import { ESPN_POSTSEASON_SCOREBOARD } from '../../../../../test/fixtures/playoffs';
 import { createEspnPlayoffsProvider } from './espnPlayoffsProvider';
 import { parseRoundName } from './roundNames';
@@ -55,4 +55,14 @@ it('ignores a regular-season game whose headline names a round', async () => {
   const provider = createEspnPlayoffsProvider(createFakeHttpClient(() => ({ events })));
 
   expect(await provider.getPostseasonGames('nba', '2026-12')).toEqual([]);
+});
+
+it('treats "TBD Home" as an undecided side', async () => {
+  const team = buildEspnTeam('131556', { displayName: 'TBD Home' });
+  const events = [buildEspnEvent({ home: { team }, event: { season: { slug: 'final' } } })];
+  const provider = createEspnPlayoffsProvider(createFakeHttpClient(() => ({ events })));
+
+  const [final] = await provider.getPostseasonGames('ucl', '2027-06');
+
+  expect(final?.game.home.isPlaceholder).toBe(true);
 });

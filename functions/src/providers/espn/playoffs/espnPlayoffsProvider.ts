@@ -1,3 +1,4 @@
+import type { GameTeam } from '@rafters/domain/games/game';
 import { LEAGUES } from '@rafters/domain/leagues/leagues';
 import type { PlayoffLeagueId } from '@rafters/domain/playoffs/playoffFormats';
 import { z } from 'zod';
@@ -29,6 +30,11 @@ function getRoundName(
     : undefined;
 }
 
+/** A soccer final lists its undecided sides as "TBD Home" and "TBD Away", with ordinary ids. */
+function markPlaceholder(team: GameTeam): GameTeam {
+  return team.name.startsWith('TBD ') ? { ...team, isPlaceholder: true } : team;
+}
+
 export function createEspnPlayoffsProvider(http: HttpClient): PlayoffsProvider {
   return {
     getPostseasonGames: async (league, dayOrMonth) => {
@@ -36,7 +42,8 @@ export function createEspnPlayoffsProvider(http: HttpClient): PlayoffsProvider {
       const schema = createEventSchemaWithExtras(league, roundFieldsSchema);
       return parseRecords(schema, events, 'event').flatMap(({ game, extras }) => {
         const round = parseRoundName(league, getRoundName(league, extras) ?? '');
-        return round ? [{ ...round, game }] : [];
+        const sides = { home: markPlaceholder(game.home), away: markPlaceholder(game.away) };
+        return round ? [{ ...round, game: { ...game, ...sides } }] : [];
       });
     },
   };
