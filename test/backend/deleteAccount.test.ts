@@ -3,9 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@rafters/domain/time/durations';
 import { deleteAccount } from '@rafters/functions/accounts/deleteAccount';
 import { getAuth } from 'firebase-admin/auth';
-import { type CollectionReference, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { callFunction } from '../../dev/harness/emulatorClient';
+import { findDocumentPaths } from '../../dev/harness/findDocumentPaths';
 import { createFakeReceipt } from '../../dev/standIns/fakeReceipt';
 import { createDisplay, createOwner, editClaims, getOutcome } from './support/sessions';
 
@@ -18,20 +19,6 @@ async function createFurnishedOwner() {
   const receipt = createFakeReceipt({ purchaseId: owner.uid, expiresAt: Date.now() + 60 * DAY_MS });
   await callFunction('submitReceipt', { receipt }, owner.idToken);
   return { ...owner, display };
-}
-
-/** Searches every collection, so that one which deletion does not know about is found too. */
-async function findDocumentPaths(uid: string) {
-  const firestore = getFirestore();
-  const collections: CollectionReference[] = [
-    ...(await firestore.listCollections()),
-    ...(await firestore.doc(`users/${uid}`).listCollections()),
-  ];
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots
-    .flatMap((snapshot) => snapshot.docs)
-    .filter((document) => JSON.stringify([document.ref.path, document.data()]).includes(uid))
-    .map((document) => document.ref.path);
 }
 
 test('deletion removes every document and the Auth user', async () => {
