@@ -14,9 +14,6 @@ function mockMissingModule(name: string): never {
 }
 jest.mock('expo-auth-session', () => mockMissingModule('expo-auth-session'));
 jest.mock('expo-web-browser', () => mockMissingModule('expo-web-browser'));
-jest.mock('expo-screen-orientation', () => mockMissingModule('expo-screen-orientation'), {
-  virtual: true,
-});
 
 const PAIRED = { session: DISPLAY_SESSION, messages: [{ text: 'Game night' }] };
 
