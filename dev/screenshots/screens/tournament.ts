@@ -35,6 +35,6 @@ export const tournamentScreens: ScreenShot[] = [
     ...PICKER,
     name: 'picks-picker-error',
     beforeOpen: (page) => page.route('**/getFeeds', (route) => route.abort()),
-    prepare: (page) => page.getByText('Try again').waitFor(),
+    prepare: (page) => page.getByRole('button', { name: 'Try again' }).waitFor(),
   },
 ];

@@ -32,7 +32,7 @@ export interface BracketGeometry {
   connectors: Connector[];
 }
 
-export const LABEL_HEIGHT = 46;
+const LABEL_HEIGHT = 46;
 const COLUMN_GAP = 56;
 const NARROW_COLUMN_GAP = 32;
 const NARROW_COLUMN_WIDTH = 400;

@@ -1,9 +1,7 @@
 import { groupBy } from '../collections/arrays';
 import type { Team } from '../games/game';
-import { joinDetails } from '../text/formatText';
 import type { TournamentPick } from './picks';
-import { type PickSummary, summarizePick } from './pickSummary';
-import { getRoundLabel } from './rounds';
+import { formatPickState, summarizePick } from './pickSummary';
 import type { Tournament, TournamentTeam } from './tournament';
 import { indexTournament } from './tournamentIndex';
 
@@ -19,17 +17,6 @@ export interface PickGroup {
   options: PickOption[];
 }
 
-function describeState({ state, path }: PickSummary): string {
-  const roundLabel = getRoundLabel(path.at(-1)?.round ?? 0);
-  return {
-    champion: 'National champion',
-    playing: joinDetails('Playing now', roundLabel),
-    alive: joinDetails('Alive', roundLabel),
-    out: joinDetails('Out', roundLabel),
-    notInField: 'Not in the field',
-  }[state];
-}
-
 /** Returns the field by seed, each team with its state. */
 export function getFieldOptions(tournament: Tournament): PickOption[] {
   const index = indexTournament(tournament);
@@ -37,34 +24,41 @@ export function getFieldOptions(tournament: Tournament): PickOption[] {
     .sort((a, b) => (a.seed ?? 0) - (b.seed ?? 0))
     .map((team) => ({
       team,
-      detail: describeState(summarizePick({ teamId: team.id, label: team.name }, index)),
+      detail: formatPickState(summarizePick({ teamId: team.id, label: team.name }, index)),
     }));
 }
 
-/** Keeps the order of `options` within a region. Teams without a region form an untitled group. */
+/** Keeps the order of `options` within a region. Teams without a region form a last, untitled group. */
 export function groupByRegion(options: readonly PickOption[]): PickGroup[] {
   return [...groupBy(options, ({ team }) => team.region)]
-    .sort(([a = ''], [b = '']) => a.localeCompare(b))
+    .sort(([a = ''], [b = '']) => Number(!a) - Number(!b) || a.localeCompare(b))
     .map(([region, regionOptions]) => ({
       title: region && `${region} Region`,
       options: regionOptions,
     }));
 }
 
-/** Returns an option for every pick, so that one outside `options` can still be removed. */
+/**
+ * Returns an option for every pick, so that one outside `options` can still be removed. `allTeams`
+ * supplies the badge of such a pick.
+ */
 export function getPickedOptions(
   picks: readonly TournamentPick[],
   options: readonly PickOption[],
-  isFieldAnnounced: boolean,
+  allTeams: readonly Team[],
 ): PickOption[] {
   return picks.map(({ teamId, label }) => {
-    const team: Team = {
+    const option = options.find(({ team }) => team.id === teamId);
+    if (option) return option;
+    const unlistedTeam = {
       id: teamId,
       name: label,
       shortName: label,
-      abbreviation: label.slice(0, 3).toUpperCase(),
+      abbreviation: label.charAt(0),
     };
-    const detail = isFieldAnnounced ? 'Not in the field' : undefined;
-    return options.find((option) => option.team.id === teamId) ?? { team, detail };
+    return {
+      team: allTeams.find(({ id }) => id === teamId) ?? unlistedTeam,
+      detail: formatPickState({ state: 'notInField', path: [] }),
+    };
   });
 }

@@ -4,7 +4,7 @@ import { joinDetails } from '../text/formatText';
 import type { CalendarDate } from '../time/zonedTime';
 import { getContenders, getScore } from './matchups';
 import type { TournamentPick } from './picks';
-import { ROUNDS } from './rounds';
+import { getRoundLabel, ROUNDS } from './rounds';
 import type { TournamentTeam } from './tournament';
 import type { TournamentIndex } from './tournamentIndex';
 
@@ -45,6 +45,14 @@ const STATES_BY_LAST_OUTCOME: Record<PathStep['outcome'], PickState> = {
   upcoming: 'alive',
 };
 
+const STATE_LABELS: Record<PickState, string> = {
+  champion: 'Champion',
+  playing: 'Playing now',
+  alive: 'Alive',
+  out: 'Out',
+  notInField: 'Not in the field',
+};
+
 export function buildPathSteps(teamId: string, index: TournamentIndex): PathStep[] {
   const steps = index.getPath(teamId).map((slot): PathStep => {
     const opponentIndex = 1 - slot.teamIds.indexOf(teamId);
@@ -79,6 +87,12 @@ export function summarizePick(
   const lastStep = path.at(-1);
   const state = lastStep ? STATES_BY_LAST_OUTCOME[lastStep.outcome] : 'notInField';
   return { teamId, name: team?.shortName ?? label, state, team, path };
+}
+
+/** Returns "Alive · Sweet 16", "Out · First Round" or "Champion". */
+export function formatPickState({ state, path }: Pick<PickSummary, 'state' | 'path'>): string {
+  const step = state === 'champion' ? undefined : path.at(-1);
+  return joinDetails(STATE_LABELS[state], step && getRoundLabel(step.round));
 }
 
 /** Returns "81–58", with the team's own score first. */

@@ -1,3 +1,4 @@
+import { getTeamsKey } from '@rafters/domain/games/gameFeeds';
 import { createSearch } from '@rafters/domain/text/search';
 import {
   getPickedOptions,
@@ -17,6 +18,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TeamBadge } from '@/components/ui/TeamBadge';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useFeed } from '@/hooks/useFeed';
 import { useFollows } from '@/hooks/useFollows';
 
 const BADGE_SIZE = 36;
@@ -42,11 +44,13 @@ export function PickList({
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<'all' | 'picked'>('all');
   const picks = getPicks(follows, year);
+  const allTeams =
+    useFeed(filter === 'picked' ? getTeamsKey('ncaab') : undefined).data?.teams ?? [];
   const searchOptions = useMemo(() => createSearch(options, getSearchText), [options]);
   const matches =
     filter === 'all'
       ? searchOptions(query)
-      : createSearch(getPickedOptions(picks, options, isFieldAnnounced), getSearchText)(query);
+      : createSearch(getPickedOptions(picks, options, allTeams), getSearchText)(query);
 
   return (
     <>

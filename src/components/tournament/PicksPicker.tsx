@@ -36,7 +36,7 @@ function FieldPicker({ tournament }: { tournament: Tournament }): ReactElement {
       year={tournament.year}
       options={options}
       isFieldAnnounced
-      introduction={`Your ${tournament.year} picks are starred in the bracket and get their own My Teams slide.`}
+      introduction={`Your ${tournament.year} picks get a star in the bracket and their own slide.`}
     />
   );
 }

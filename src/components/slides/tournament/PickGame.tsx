@@ -1,14 +1,13 @@
 import { getMatchupStatusParts, joinFittingParts } from '@rafters/domain/brackets/matchupStatus';
 import { MIN_FONT_SIZE, type Size } from '@rafters/domain/slides/layout';
-import { joinDetails } from '@rafters/domain/text/formatText';
 import { measureText } from '@rafters/domain/text/measureText';
 import {
   formatOpponent,
+  formatPickState,
   formatResult,
   type PathStep,
   type PickState,
 } from '@rafters/domain/tournament/pickSummary';
-import { getRoundLabel } from '@rafters/domain/tournament/rounds';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,12 +18,12 @@ import { PulseOnChange } from '../shared/PulseOnChange';
 import { useSlideClock } from '../shared/slideEnvironment';
 import { SlideText } from '../shared/SlideText';
 
-const STATE_STYLES: Record<PickState, { label: string; color: SlideColor; verb: string }> = {
-  champion: { label: 'Champion', color: 'gold', verb: 'Beat' },
-  playing: { label: 'Playing now', color: 'negative', verb: 'vs.' },
-  alive: { label: 'Alive', color: 'positive', verb: 'vs.' },
-  out: { label: 'Out', color: 'textSecondary', verb: 'Lost to' },
-  notInField: { label: 'Not in the field', color: 'textSecondary', verb: '' },
+const STATE_STYLES: Record<PickState, { color: SlideColor; verb: string }> = {
+  champion: { color: 'gold', verb: 'Beat' },
+  playing: { color: 'negative', verb: 'vs.' },
+  alive: { color: 'positive', verb: 'vs.' },
+  out: { color: 'textSecondary', verb: 'Lost to' },
+  notInField: { color: 'textSecondary', verb: '' },
 };
 
 interface PickGameProps {
@@ -36,7 +35,7 @@ interface PickGameProps {
 
 /** A pick's state with its live game, its next game or the one that ended its run. */
 export function PickGame({ state, step, size }: PickGameProps): ReactElement {
-  const { label, color, verb } = STATE_STYLES[state];
+  const { color, verb } = STATE_STYLES[state];
   const statusParts = getMatchupStatusParts(step, useSlideClock());
   const unit = Math.min(size.height, size.width * 0.33);
   const padding = unit * 0.15;
@@ -57,7 +56,7 @@ export function PickGame({ state, step, size }: PickGameProps): ReactElement {
       ]}
     >
       <SlideText size={unit * 0.16} font="medium" color={color} isUppercase fitWidth={textWidth}>
-        {joinDetails(label, state !== 'champion' && getRoundLabel(step.round))}
+        {formatPickState({ state, path: [step] })}
       </SlideText>
       <Row style={styles.matchup}>
         <SlideText size={unit * 0.25} fitWidth={matchupWidth}>

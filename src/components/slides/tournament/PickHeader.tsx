@@ -1,5 +1,9 @@
 import type { Size } from '@rafters/domain/slides/layout';
-import { formatSeedAndRegion, type PickSummary } from '@rafters/domain/tournament/pickSummary';
+import {
+  formatPickState,
+  formatSeedAndRegion,
+  type PickSummary,
+} from '@rafters/domain/tournament/pickSummary';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -56,7 +60,7 @@ export function PickHeader({ pick, size }: { pick: PickSummary; size: Size }): R
           {name}
         </SlideText>
         <SlideText size={nameSize * 0.48} color="textSecondary" fitWidth={textWidth}>
-          {team && state !== 'notInField' ? formatSeedAndRegion(team) : 'Not in the field'}
+          {team && state !== 'notInField' ? formatSeedAndRegion(team) : formatPickState(pick)}
         </SlideText>
       </Box>
     </Box>
