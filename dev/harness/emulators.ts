@@ -87,8 +87,13 @@ export async function withEmulators<Result>(
     },
   );
   const exit = once(emulators, 'exit');
-  const stop = async (): Promise<void> => {
+  const requestStop = (): void => {
     if (!emulators.killed) emulators.kill('SIGINT');
+  };
+  // An uncaught exception, such as a closed stdout, skips the `finally` below.
+  process.once('exit', requestStop);
+  const stop = async (): Promise<void> => {
+    requestStop();
     await exit;
   };
   const stopAndExit = (): void => void stop().then(() => process.exit(130));
