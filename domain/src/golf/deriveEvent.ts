@@ -1,10 +1,6 @@
 import { getEventSummary } from './events';
 import type { GolfCard, GolfEntry, GolfEntryStatus, GolfEvent, GolfEventCards } from './golf';
-import { countPlayedHoles, getPosition, NO_POSITION, sumKnownValues } from './scoring';
-
-function getTotalToPar({ rounds }: GolfCard): number | null {
-  return rounds.length > 0 ? sumKnownValues(rounds.map((round) => round.toPar)) : null;
-}
+import { countPlayedHoles, getPosition, NO_POSITION, sumRoundsToPar } from './scoring';
 
 function getStatus(card: GolfCard, roundNumber: number): GolfEntryStatus {
   if (!card.isActive) return 'out';
@@ -23,7 +19,7 @@ export function deriveEvent(eventCards: GolfEventCards): GolfEvent {
   const isFinal = status === 'final';
   // The winner of a playoff has the same total as the runners-up, but does not share a position.
   const rankedTotals = cards.map((card, index) =>
-    card.isActive && !(isFinal && index === 0) ? getTotalToPar(card) : null,
+    card.isActive && !(isFinal && index === 0) ? sumRoundsToPar(card.rounds) : null,
   );
 
   const entries = cards.map((card, index): GolfEntry => {
@@ -34,7 +30,7 @@ export function deriveEvent(eventCards: GolfEventCards): GolfEvent {
       id,
       golfers: [{ id, name, country }],
       position: isFinal && index === 0 ? '1' : position,
-      toPar: getTotalToPar(card),
+      toPar: sumRoundsToPar(rounds),
       status: getStatus(card, roundNumber),
       round: roundNumber,
       thru: countPlayedHoles(currentRound?.holes ?? []),

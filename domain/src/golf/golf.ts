@@ -134,7 +134,7 @@ export interface GolfCardRound extends GolfRoundScore {
 
 /** The hole scores of one entry. A pair's card has the team id, and the team's name in `name`. */
 export interface GolfCard extends Golfer {
-  /** False once the entry has no place in the current round. */
+  /** False once the entry has left the field. */
   isActive: boolean;
   rounds: GolfCardRound[];
   playoffHoles?: PlayedHole[];

@@ -1,6 +1,13 @@
 import { buildCardRound } from '@test/builders/golf';
 
-import { formatToPar, getHoleResult, getNextHole, getPosition, isBetterThanPar } from './scoring';
+import {
+  formatToPar,
+  getHoleResult,
+  getNextHole,
+  getPosition,
+  isBetterThanPar,
+  sumRoundsToPar,
+} from './scoring';
 
 test.each([
   [1, 3, 'albatross'],
@@ -27,6 +34,10 @@ test.each([
   [null, 'stroke', '–'],
 ] as const)('formats %s in %s as "%s"', (toPar, format, expectedText) => {
   expect(formatToPar(toPar, format)).toBe(expectedText);
+});
+
+test('rounds with a gap have no total', () => {
+  expect(sumRoundsToPar([buildCardRound([3], { round: 2 })])).toBeNull();
 });
 
 test('a positive score is good only in Stableford', () => {

@@ -49,6 +49,12 @@ export function sumKnownValues(values: (number | null)[]): number | null {
   return values.every(isDefined) ? sumBy(values, (value) => value) : null;
 }
 
+/** Returns the total of `rounds`, or null when there are none or an earlier one is missing. */
+export function sumRoundsToPar(rounds: GolfRoundScore[]): number | null {
+  if (rounds.at(-1)?.round !== rounds.length) return null;
+  return sumKnownValues(rounds.map(({ toPar }) => toPar));
+}
+
 /** Returns the first unplayed hole in playing order, which wraps from hole 18 to hole 1. */
 export function getNextHole({ holes, startHole = 1 }: GolfCardRound): number | undefined {
   return createRange(HOLE_COUNT)

@@ -31,7 +31,8 @@ function StandingBadge({ golfer: { appearance }, events }: GolferProps): ReactEl
             {appearance.position}
           </Text>
           <Text
-            variant="caption"
+            variant="numeral"
+            style={styles.score}
             color={isBetterThanPar(appearance.toPar, format) ? 'negative' : 'textSecondary'}
           >
             {formatToPar(appearance.toPar, format)}
@@ -91,4 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   position: { fontSize: 19, lineHeight: 22 },
+  score: { fontSize: 14, lineHeight: 16 },
 }));

@@ -7,7 +7,7 @@ export const GOLF_COLORS = {
   backdrop: '#1b4a2f',
   championBackdrop: '#6b5522',
   tableHeader: '#17402a',
-  followedRow: '#1f5c3a',
+  followedRow: '#1a4d31',
   totalColumn: '#ffffff0f',
   albatross: '#c9a4ff',
   eagle: SLIDE_COLORS.gold,

@@ -5,7 +5,7 @@ import {
   type GolfRoundScore,
   HOLE_COUNT,
 } from '@rafters/domain/golf/golf';
-import { NO_POSITION, sumKnownValues } from '@rafters/domain/golf/scoring';
+import { NO_POSITION, sumRoundsToPar } from '@rafters/domain/golf/scoring';
 import { z } from 'zod';
 
 import { lenient } from '../../parseRecords';
@@ -68,7 +68,7 @@ function getTotalToPar(
   status: GolfEntryStatus,
   rounds: GolfRoundScore[],
 ): number | null {
-  const roundsTotal = rounds.length > 0 ? sumKnownValues(rounds.map(({ toPar }) => toPar)) : null;
+  const roundsTotal = sumRoundsToPar(rounds);
   // After a withdrawal without hole scores, `scoreToPar` holds the strokes: +75 for a round of 75.
   if (status === 'withdrawn' || status === 'disqualified') return roundsTotal;
   const scoreToPar = statistics?.find((statistic) => statistic?.name === 'scoreToPar');
