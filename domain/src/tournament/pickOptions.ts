@@ -28,12 +28,13 @@ export function getFieldOptions(tournament: Tournament): PickOption[] {
     }));
 }
 
-/** Keeps the order of `options` within a region. Teams without a region form a last, untitled group. */
+/** Keeps the order of `options` within a region. Teams without a region come last. */
 export function groupByRegion(options: readonly PickOption[]): PickGroup[] {
+  const otherTitle = options.some(({ team }) => team.region) ? 'Other teams' : undefined;
   return [...groupBy(options, ({ team }) => team.region)]
     .sort(([a = ''], [b = '']) => Number(!a) - Number(!b) || a.localeCompare(b))
     .map(([region, regionOptions]) => ({
-      title: region && `${region} Region`,
+      title: region ? `${region} Region` : otherTitle,
       options: regionOptions,
     }));
 }
