@@ -22,8 +22,8 @@ const recordsSchema = lenient(
     .transform(([overall]) => overall?.summary ?? overall?.displayValue),
 );
 
-/** Undecided World Cup sides, such as "Group A Winner", have ordinary positive ids. */
-const PLACEHOLDER_NAME_PATTERN = /^TBD$| (Winner|Loser|2nd Place)$|^Third Place /;
+/** Undecided soccer sides, such as "Group A Winner" and "TBD Home", have ordinary positive ids. */
+const PLACEHOLDER_NAME_PATTERN = /^TBD\b| (Winner|Loser|2nd Place)$|^Third Place /;
 
 export const competitorSchema = z.object({
   homeAway: z.enum(['home', 'away']),

@@ -1,4 +1,3 @@
-import type { GameTeam } from '@rafters/domain/games/game';
 import { LEAGUES } from '@rafters/domain/leagues/leagues';
 import type { PlayoffLeagueId } from '@rafters/domain/playoffs/playoffFormats';
 import { z } from 'zod';
@@ -30,11 +29,6 @@ function getRoundName(
     : undefined;
 }
 
-/** A soccer final lists its undecided sides as "TBD Home" and "TBD Away", with ordinary ids. */
-function markPlaceholder(team: GameTeam): GameTeam {
-  return team.name.startsWith('TBD ') ? { ...team, isPlaceholder: true } : team;
-}
-
 export function createEspnPlayoffsProvider(http: HttpClient): PlayoffsProvider {
   return {
     getPostseasonGames: async (league, dayOrMonth) => {
@@ -42,8 +36,7 @@ export function createEspnPlayoffsProvider(http: HttpClient): PlayoffsProvider {
       const schema = createEventSchemaWithExtras(league, roundFieldsSchema);
       return parseRecords(schema, events, 'event').flatMap(({ game, extras }) => {
         const round = parseRoundName(league, getRoundName(league, extras) ?? '');
-        const sides = { home: markPlaceholder(game.home), away: markPlaceholder(game.away) };
-        return round ? [{ ...round, game: { ...game, ...sides } }] : [];
+        return round ? [{ ...round, game }] : [];
       });
     },
   };
