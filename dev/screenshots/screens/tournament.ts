@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { EASTERN_TIME_ZONE, getCalendarDate } from '@rafters/domain/time/zonedTime';
 import { buildTournament } from '@rafters/domain/tournament/buildTournament';
+import { getYear } from '@rafters/domain/tournament/calendar';
 import { TOURNAMENT_KEY } from '@rafters/domain/tournament/tournament';
 
 import type { ScreenShot } from '../screenShot';
 
-const YEAR = new Date().getFullYear();
+const YEAR = getYear(getCalendarDate(Date.now(), EASTERN_TIME_ZONE));
 const PICKS = ['150=Duke', '127=Michigan St', '153=North Carolina', '87=Notre Dame'];
 
 const PICKER: Omit<ScreenShot, 'name'> = {

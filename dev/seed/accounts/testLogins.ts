@@ -1,8 +1,11 @@
+import { EASTERN_TIME_ZONE, getCalendarDate } from '@rafters/domain/time/zonedTime';
+import { getYear } from '@rafters/domain/tournament/calendar';
+
 import type { AccountOptions } from './createAccount';
 
 /** Follows something of every kind. `nowMs` is the feed clock, which decides the tournament year. */
 export function getFurnishedAccount(nowMs: number): AccountOptions {
-  const tournamentYear = new Date(nowMs).getUTCFullYear();
+  const tournamentYear = getYear(getCalendarDate(nowMs, EASTERN_TIME_ZONE));
   return {
     email: 'furnished@example.com',
     follows: [
@@ -16,6 +19,8 @@ export function getFurnishedAccount(nowMs: number): AccountOptions {
       'league:world-cup=World Cup',
       'league:f1=Formula 1',
       'golfer:9037=Matt Fitzpatrick',
+      'golfer:4375972=Ludvig Åberg',
+      'golfer:9478=Scottie Scheffler',
       `tourney_team:${tournamentYear}:150=Duke Blue Devils`,
       'zip:02108=Boston, MA',
       'symbol:AAPL=Apple Inc.',
