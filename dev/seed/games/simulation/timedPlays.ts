@@ -28,6 +28,9 @@ const SOCCER_OUTCOMES: Outcome[] = [
 
 const OVERTIME_SECONDS = 300;
 const PERIOD_MINUTES: Partial<Record<string, number>> = { nba: 12, wnba: 10, ncaab: 20, nhl: 20 };
+const DEFAULT_PLAY_SECONDS = 14;
+/** The slower pace of college basketball gives about 72 points a side. */
+const PLAY_SECONDS: Partial<Record<string, number>> = { ncaab: 17, nhl: 21 };
 
 function createPlay(simulation: Simulation, outcomes: Outcome[], period: number): Play {
   const side = simulation.random() < 0.5 ? 'home' : 'away';
@@ -41,7 +44,7 @@ function createPlay(simulation: Simulation, outcomes: Outcome[], period: number)
 export function simulateTimedPlays(simulation: Simulation): Play[] {
   const { sport, periodCount } = LEAGUES[simulation.league];
   const isHockey = sport === 'hockey';
-  const playSeconds = isHockey ? 21 : 14;
+  const playSeconds = PLAY_SECONDS[simulation.league] ?? DEFAULT_PLAY_SECONDS;
   const plays: Play[] = [];
   for (let period = 1; period <= periodCount || isTied(plays); period++) {
     if (period > 1) plays.push(...createBreak(period - 1, periodCount));
