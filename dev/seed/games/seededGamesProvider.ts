@@ -50,7 +50,6 @@ function getPoll(league: PollLeagueId, nowMs: number): Poll {
     .slice(0, POLL_SIZE);
   return {
     publishedUtc: new Date(getEpochMs(sunday, 0, EASTERN_TIME_ZONE)).toISOString(),
-    weekLabel: 'Week 11',
     ranks: forms.map(({ team, record }, index) => {
       const previousRank = index + 1 + (RANK_CHANGES[index % RANK_CHANGES.length] ?? 0);
       return {

@@ -23,8 +23,6 @@ export interface PollEntry {
 /** The AP Top 25. `ranks` is empty when no poll is published. */
 export interface Poll {
   publishedUtc?: string;
-  /** "Week 14". */
-  weekLabel?: string;
   ranks: PollEntry[];
 }
 

@@ -1,10 +1,8 @@
-import { type Follow, getFollowedTeamIds } from '../account/follows';
 import { memoizeByIdentity } from '../collections/memoize';
-import { type FeedDataByKey, getFeedData } from '../feeds/feedKey';
-import type { Game, GameTeam, Team } from '../games/game';
+import type { GameTeam, Team } from '../games/game';
 import { compareByStart } from '../games/gameOrder';
 import { findGameTeam, getKnownTeams, toTeam } from '../playoffs/series';
-import { type KnockoutSide, WORLD_CUP_KEY, type WorldCup, type WorldCupMatch } from './worldCup';
+import { type KnockoutSide, type WorldCup, type WorldCupMatch } from './worldCup';
 
 function fillPlaceholder(gameTeam: GameTeam, { team }: KnockoutSide): GameTeam {
   return gameTeam.isPlaceholder && team ? { ...team, score: 0 } : gameTeam;
@@ -56,14 +54,4 @@ export const getWorldCupTeams = memoizeByIdentity((worldCup: WorldCup): WorldCup
 
 export function getTeamMatches(worldCup: WorldCup, teamId: string): WorldCupMatch[] {
   return getMatches(worldCup).filter(({ game }) => findGameTeam(game, teamId));
-}
-
-/** Returns every match of the owner's World Cup teams once, in order of play. */
-export function getFollowedWorldCupGames(follows: readonly Follow[], feeds: FeedDataByKey): Game[] {
-  const worldCup = getFeedData(feeds, WORLD_CUP_KEY);
-  const teamIds = new Set(getFollowedTeamIds(follows, 'world-cup'));
-  if (!worldCup || teamIds.size === 0) return [];
-  return getMatches(worldCup)
-    .map(({ game }) => game)
-    .filter(({ home, away }) => teamIds.has(home.id) || teamIds.has(away.id));
 }

@@ -6,7 +6,6 @@ import {
 import { buildSlideContext } from '../../../test/builders/slideContext';
 import type { Size } from '../slides/layout';
 import { buildWorldCup } from './buildWorldCup';
-import { getFollowedWorldCupGames } from './matches';
 import { worldCupSlideSource } from './worldCupSlides';
 
 const GROUP_STAGE = '2026-06-17T23:00Z';
@@ -14,7 +13,6 @@ const ROUND_OF_32 = '2026-06-30T20:00Z';
 const BETWEEN_TOURNAMENTS = '2028-03-01T12:00Z';
 const TOURNAMENT = 'league:world-cup';
 const MEXICO = 'team:world-cup:203';
-const CZECHIA = 'team:world-cup:450';
 
 function buildContext(now: string, follows: string[], viewport?: Size) {
   const feeds = {
@@ -98,10 +96,4 @@ it('says how far each team came', () => {
     'Runners-up': 1,
     Champions: 1,
   });
-});
-
-it('lists a match between two followed teams once', () => {
-  const { content, feeds } = buildContext(GROUP_STAGE, [MEXICO, CZECHIA]);
-
-  expect(getFollowedWorldCupGames(content.follows, feeds)).toHaveLength(5);
 });

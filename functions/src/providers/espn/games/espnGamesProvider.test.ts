@@ -162,7 +162,6 @@ describe('a schedule', () => {
 
 test("the poll is the AP's, also when the playoff committee's comes first", async () => {
   expect(await createProvider(ESPN_RANKINGS).getPoll('ncaaf')).toMatchObject({
-    weekLabel: 'Week 14',
     ranks: [
       { rank: 4, previousRank: undefined, record: '11-1', team: { id: '1', shortName: 'Miami' } },
     ],

@@ -25,7 +25,6 @@ const pollListSchema = z.object({
     z.object({
       type: lenient(z.string()),
       date: lenient(z.string().pipe(z.coerce.date())),
-      occurrence: lenient(z.object({ displayValue: textSchema })),
       ranks: lenient(z.array(z.unknown())),
     }),
   ),
@@ -58,7 +57,6 @@ function parsePoll(body: unknown): Poll {
   if (!poll.ranks) throw new Error('The AP poll has no ranks array');
   return {
     publishedUtc: poll.date?.toISOString(),
-    weekLabel: poll.occurrence?.displayValue,
     ranks: parseRecords(pollEntrySchema, poll.ranks, 'poll entry').sort((a, b) => a.rank - b.rank),
   };
 }
