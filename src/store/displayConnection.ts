@@ -19,12 +19,14 @@ import { readCache, writeCache } from '@/services/deviceCache';
 
 import { setBackendReachable, useConnectionStore } from './connectionStore';
 
+/** The display was revoked, or the account's entitlement lapsed. */
+export type AccessEndStatus = 'revoked' | 'lapsed';
+
 export interface DisplayConnectionOptions {
   backend: Backend;
   database: AccountDatabase;
   deviceId: string;
-  /** The display was revoked, or the account's entitlement lapsed. */
-  onAccessEnded: () => void;
+  onAccessEnded: (status: AccessEndStatus) => void;
 }
 
 /** A paired display's link to its account: heartbeat, preferences and the owner's remote. */
@@ -85,7 +87,7 @@ export class DisplayConnection {
     });
     return database.watchDevice(deviceId, {
       next: (device) => {
-        if (!device || device.revoked) return onAccessEnded();
+        if (!device || device.revoked) return onAccessEnded('revoked');
         // Each heartbeat changes the document's `lastSeenAt`, which must not render the display.
         const preferences = displayPreferencesSchema.parse(device);
         if (JSON.stringify(preferences) === JSON.stringify(this.preferences.getState())) return;
@@ -116,7 +118,7 @@ export class DisplayConnection {
     const report = this.getUnsentReport();
     try {
       const { status, serverTime } = await this.options.backend.call('sendHeartbeat', { report });
-      if (status !== 'active' && this.isRunning) this.options.onAccessEnded();
+      if (status !== 'active' && this.isRunning) this.options.onAccessEnded(status);
       this.clockOffsetMs = serverTime - Date.now();
       this.sentReport = report ?? this.sentReport;
       this.failureCount = 0;

@@ -5,6 +5,7 @@ import { createSavedValue } from '@/services/savedValue';
 import type { Services } from '@/services/services';
 
 import type { Session } from './account';
+import type { AccessEndStatus } from './displayConnection';
 import { useEntitlementStore } from './entitlementStore';
 
 const unpairReasonSchema = z.enum(['signed-out', 'lapsed', 'account-deleted']);
@@ -15,27 +16,36 @@ interface SessionState {
   session: Session | null | undefined;
   /** Why this device's last pairing ended. While it is set, the device starts at Code sign-in. */
   unpairReason: UnpairReason | null;
+  /** What the server said when it ended this session. It can precede the entitlement snapshot. */
+  accessEndStatus: AccessEndStatus | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   session: undefined,
   unpairReason: null,
+  accessEndStatus: null,
 }));
 
 export function clearUnpairReason(): void {
   useSessionStore.setState({ unpairReason: null });
 }
 
-function getUnpairReason(): UnpairReason {
+export function recordAccessEnd(accessEndStatus: AccessEndStatus): void {
+  useSessionStore.setState({ accessEndStatus });
+}
+
+function getUnpairReason({ accessEndStatus }: SessionState): UnpairReason {
   const { status, entitlement } = useEntitlementStore.getState();
-  if (status !== 'inactive') return 'signed-out';
-  return entitlement ? 'lapsed' : 'account-deleted';
+  if (status === 'inactive') return entitlement ? 'lapsed' : 'account-deleted';
+  return accessEndStatus === 'lapsed' ? 'lapsed' : 'signed-out';
 }
 
 function setSession(session: Session | null): void {
   useSessionStore.setState((state) => {
-    if (session) return { session, unpairReason: null };
-    return state.session?.deviceId ? { session, unpairReason: getUnpairReason() } : { session };
+    if (session) return { session, unpairReason: null, accessEndStatus: null };
+    return state.session?.deviceId
+      ? { session, unpairReason: getUnpairReason(state) }
+      : { session };
   });
 }
 

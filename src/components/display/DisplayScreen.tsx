@@ -13,6 +13,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { ThemeOverrideContext } from '@/hooks/useTheme';
 import { DisplayConnection } from '@/store/displayConnection';
+import { recordAccessEnd } from '@/store/sessionStore';
 
 import { DisplayNotice } from './DisplayNotice';
 import { DisplayPlayer } from './DisplayPlayer';
@@ -55,7 +56,10 @@ function PairedDisplay({
         backend,
         database,
         deviceId,
-        onAccessEnded: () => void auth.signOut(),
+        onAccessEnded: (status) => {
+          recordAccessEnd(status);
+          void auth.signOut();
+        },
       }),
     [auth, backend, database, deviceId],
   );

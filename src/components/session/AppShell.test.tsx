@@ -1,3 +1,4 @@
+import { HEARTBEAT_INTERVAL_MS } from '@rafters/domain/account/devices';
 import { MINUTE_MS } from '@rafters/domain/time/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DISPLAY_SESSION, OWNER_PASSWORD, OWNER_SESSION } from '@test/fakes/fakeAuth';
@@ -240,6 +241,16 @@ describe('a former display', () => {
   ])('with the entitlement %j says "%s"', async (entitlement, expectedText) => {
     await endPairing(entitlement);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('says that the subscription ended when the heartbeat precedes the entitlement', async () => {
+    const services = createFakeServices({ session: DISPLAY_SESSION });
+    await renderApp(services);
+
+    services.backend.handlers.sendHeartbeat = () => ({ status: 'lapsed', serverTime: Date.now() });
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+
+    expect(screen.getByText(/The subscription has ended/)).toBeOnTheScreen();
   });
 
   test('starts at Code sign-in after a restart', async () => {
