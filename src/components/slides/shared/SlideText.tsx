@@ -7,6 +7,7 @@ import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
 import { SLIDE_COLORS, type SlideColor } from '@/constants/colors';
 import { FONT_STYLES, getLineHeightRatio } from '@/constants/fonts';
 
+import { roundFontSize } from './roundFontSize';
 import { scaleStyle } from './scaleStyle';
 import { useSlideLayout } from './slideEnvironment';
 
@@ -52,7 +53,7 @@ export function SlideText({
     const text = isUppercase ? children.toUpperCase() : children;
     fittedSize = Math.min(size, Math.floor(fitWidth / measureText(text, font, letterSpacing)));
   }
-  const fontSize = Math.max(fittedSize, MIN_FONT_SIZE) * scale;
+  const fontSize = roundFontSize(Math.max(fittedSize, MIN_FONT_SIZE) * scale);
 
   return (
     <Text
