@@ -30,7 +30,7 @@ export function ApprovalQrCode({ code, size }: ApprovalQrCodeProps): ReactElemen
   return (
     <Box style={[styles.card, shape]} testID="pairing-qr-code">
       <QRCode
-        value={createURL(`approve/${code}`)}
+        value={createURL(`approve/${code}`, { scheme: 'rafters' })}
         size={size * SYMBOL_RATIO * scale}
         color={SLIDE_COLORS.background}
         backgroundColor={SLIDE_COLORS.text}

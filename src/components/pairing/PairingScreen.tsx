@@ -1,11 +1,10 @@
-import { getSlideLayout } from '@rafters/domain/slides/layout';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform } from 'react-native';
 
 import { SlideLayoutContext } from '@/components/slides/shared/slideEnvironment';
 import { useKeepAwakeWhileVisible } from '@/hooks/display/useKeepAwakeWhileVisible';
+import { useViewportLayout } from '@/hooks/display/useViewportLayout';
 import { ThemeOverrideContext } from '@/hooks/useTheme';
 import { clearUnpairReason, useSessionStore } from '@/store/sessionStore';
 
@@ -22,7 +21,7 @@ function returnToSignIn(): void {
 /** Code sign-in. */
 export function PairingScreen(): ReactElement {
   useKeepAwakeWhileVisible();
-  const layout = getSlideLayout(useWindowDimensions(), useSafeAreaInsets());
+  const layout = useViewportLayout();
   const unpairReason = useSessionStore((state) => state.unpairReason);
   const { retry, ...state } = usePairing();
 
