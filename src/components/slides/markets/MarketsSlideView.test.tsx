@@ -16,10 +16,10 @@ function renderQuote(fields: Partial<Quote>, now?: string) {
   );
 }
 
-test('marks a falling price with an arrow and its change', async () => {
+test('marks a falling price with an arrow and its change', () => {
   renderQuote({ price: 197 });
 
-  expect(await screen.findByLabelText('Down')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Down')).toBeOnTheScreen();
   expect(screen.getByText('3.00 (1.50%)')).toBeOnTheScreen();
 });
 
