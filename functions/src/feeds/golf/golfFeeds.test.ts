@@ -91,6 +91,20 @@ describe('scorecard', () => {
     expect((await cache.readFeed(getScorecardKey('1'))).fetchedAt).toBe(fetchedAt);
   });
 
+  test("is this week's while the hole scores are still those of last week's event", async () => {
+    const lastWeekEvent = {
+      ...ESPN_GOLF_SCOREBOARD.events[0],
+      id: 'last-week',
+      endDate: '2027-01-17T05:00Z',
+      status: { type: { name: 'STATUS_FINAL', state: 'post' } },
+    };
+    const { cache } = createServer({ scoreboard: { events: [lastWeekEvent] } });
+
+    const { data } = await cache.readFeed(getScorecardKey('1'));
+
+    expect(data).toMatchObject({ event: { status: 'live' } });
+  });
+
   test.each(['golf-scorecard/abc', 'golf-cards/pga'])('"%s" is not a public key', (key) => {
     expect(createServer().cache.isPublicKey(key)).toBe(false);
   });

@@ -2,6 +2,7 @@ import { isDefined } from '@rafters/domain/collections/arrays';
 import { CADENCE_SECONDS, MAX_BACKOFF_MS } from '@rafters/domain/feeds/cadence';
 import type { FeedKey } from '@rafters/domain/feeds/feedKey';
 import { buildScorecard } from '@rafters/domain/golf/buildScorecard';
+import { isCurrentEvent } from '@rafters/domain/golf/events';
 import type { Golfer, GolfEvent, GolfEventCards } from '@rafters/domain/golf/golf';
 import { buildGolferDirectory } from '@rafters/domain/golf/golferDirectory';
 import {
@@ -94,12 +95,29 @@ const cardsFeed: FeedDefinition<{ events: GolfEventCards[] }> = {
   },
 };
 
+/**
+ * While its request fails, the cards feed keeps last week's event, whose hole scores would take
+ * precedence over the event that the leaderboard has moved on to.
+ */
+function removeSupersededCards(
+  eventCardsList: GolfEventCards[],
+  events: GolfEvent[],
+  nowMs: number,
+): GolfEventCards[] {
+  const isCurrent = (event: GolfEvent | GolfEventCards): boolean => isCurrentEvent(event, nowMs);
+  return events.some(isCurrent) ? eventCardsList.filter(isCurrent) : eventCardsList;
+}
+
 const scorecardFeed: FeedDefinition<GolfScorecard> = {
   keyPattern: /^golf-scorecard\/(\d{1,10})$/,
   load(context) {
     const [golferId = ''] = context.params;
-    return joinWithLeaderboard(context, CARDS_KEY, (events, cards) =>
-      buildScorecard(golferId, events ?? [], cards?.events ?? []),
+    return joinWithLeaderboard(context, CARDS_KEY, (events = [], cards) =>
+      buildScorecard(
+        golferId,
+        events,
+        removeSupersededCards(cards?.events ?? [], events, context.nowMs),
+      ),
     );
   },
 };
