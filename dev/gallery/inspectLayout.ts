@@ -3,6 +3,8 @@ import { MIN_FONT_SIZE, type SlideLayout } from '@rafters/domain/slides/layout';
 import type { GalleryReport } from './galleryApi';
 
 const TOLERANCE_PX = 1.5;
+/** An overflow of a fraction of a pixel draws an ellipsis, so this covers rounding only. */
+const ELLIPSIS_TOLERANCE_PX = 0.05;
 /** Height of capitals and digits over the font size. A line box also holds empty leading. */
 const INK_HEIGHT_RATIO = 0.7;
 
@@ -11,6 +13,8 @@ interface TextBlock {
   text: string;
   fontSize: number;
   ink: DOMRect;
+  /** How much wider the text is than its box, in px. */
+  overflowWidth: number;
 }
 
 function getTextBlock(element: HTMLElement): TextBlock {
@@ -28,7 +32,8 @@ function getTextBlock(element: HTMLElement): TextBlock {
     Math.min(box.right, glyphs.right) - left,
     box.height - 2 * leading,
   );
-  return { element, text: element.textContent, fontSize, ink };
+  const overflowWidth = glyphs.width - box.width;
+  return { element, text: element.textContent, fontSize, ink, overflowWidth };
 }
 
 function isInside(inner: DOMRect, outer: DOMRect): boolean {
@@ -59,9 +64,9 @@ function isClipped({ element, ink, fontSize }: TextBlock): boolean {
   return false;
 }
 
-function isTruncated({ element, fontSize }: TextBlock): boolean {
+function isTruncated({ element, fontSize, overflowWidth }: TextBlock): boolean {
   return (
-    element.scrollWidth > element.clientWidth + 1 ||
+    overflowWidth > ELLIPSIS_TOLERANCE_PX ||
     element.scrollHeight > element.clientHeight + fontSize / 2
   );
 }
