@@ -76,3 +76,15 @@ test('draws no connector out of a reseeded round', () => {
     getColumnGeometry(buildColumns([undefined, undefined], [undefined]), TV).connectors,
   ).toEqual([]);
 });
+
+test.each([0, 1, 2])('fills a long phone while stacked round %i is in play', (currentIndex) => {
+  const size = { width: 716, height: 1480 };
+  const columns = buildKnockout(4, 2, 1).map((column, index) => ({
+    ...column,
+    isCurrent: index === currentIndex,
+  }));
+
+  const { y, height } = getStackedGeometry(columns, size).cards.at(-1)!;
+
+  expect(y + height).toBeGreaterThan(size.height * 0.95);
+});

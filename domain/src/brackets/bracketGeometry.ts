@@ -39,6 +39,8 @@ const NARROW_COLUMN_WIDTH = 400;
 /** Widths of the current column relative to the others. A cramped one needs more for its status. */
 const CURRENT_COLUMN_WEIGHT = 1.25;
 const CRAMPED_COLUMN_WEIGHT = 1.5;
+/** The first of three rounds takes half of the width while the other two are still undecided. */
+const OPENING_COLUMN_WEIGHT = 2.1;
 const CARD_GAP_RATIO = 0.09;
 const STACKED_ROUND_GAP = 28;
 const STACKED_CARD_GAP = 16;
@@ -90,6 +92,11 @@ function getHorizontalConnector(source: CardFrame, target: CardFrame): Connector
   };
 }
 
+function getCurrentColumnWeight(isOpening: boolean, isCramped: boolean): number {
+  if (isOpening) return OPENING_COLUMN_WEIGHT;
+  return isCramped ? CRAMPED_COLUMN_WEIGHT : CURRENT_COLUMN_WEIGHT;
+}
+
 /** Lays out the rounds from left to right. */
 export function getColumnGeometry(columns: BracketColumn[], size: Size): BracketGeometry {
   const isNarrow = size.width / columns.length < NARROW_COLUMN_WIDTH;
@@ -101,8 +108,8 @@ export function getColumnGeometry(columns: BracketColumn[], size: Size): Bracket
     const laneHeight = lanesHeight / laneCount;
     const maxCardHeight = laneHeight * (1 - CARD_GAP_RATIO);
     const isCramped = isNarrow || maxCardHeight < MIN_HEIGHT_WITH_FOOTER;
-    const currentWeight = isCramped ? CRAMPED_COLUMN_WEIGHT : CURRENT_COLUMN_WEIGHT;
-    const weight = column.isCurrent ? currentWeight : 1;
+    const isOpening = index === 0 && columns.length === 3;
+    const weight = column.isCurrent ? getCurrentColumnWeight(isOpening, isCramped) : 1;
     return { column, laneIndexes, laneHeight, maxCardHeight, weight };
   });
   const widthPerWeight =
@@ -146,39 +153,61 @@ function getVerticalConnector(source: CardFrame, target: CardFrame): Connector {
   };
 }
 
+/** The round in play and a round of one matchup take the full width; others are two abreast. */
+function isFullWidth({ isCurrent, matchups }: BracketColumn): boolean {
+  return isCurrent === true || matchups.length === 1;
+}
+
+function getStackedRowCount(column: BracketColumn): number {
+  return Math.ceil(column.matchups.length / (isFullWidth(column) ? 1 : 2));
+}
+
 /**
- * Lays out the rounds from top to bottom, at most two cards abreast, for a portrait screen. Only a
- * round of one matchup gets connectors, because other lines would cross a card or a label.
+ * Lays out the rounds from top to bottom, for a portrait screen. Connectors join only a round of
+ * one row to a round of one matchup, because other lines would cross a card or a label.
  */
 export function getStackedGeometry(columns: BracketColumn[], size: Size): BracketGeometry {
-  const getRowCount = ({ matchups }: BracketColumn): number => Math.ceil(matchups.length / 2);
-  const rowCount = sumBy(columns, getRowCount);
-  const fixedHeight =
-    columns.length * LABEL_HEIGHT +
-    (columns.length - 1) * STACKED_ROUND_GAP +
+  const rowCount = sumBy(columns, getStackedRowCount);
+  const cardsHeight =
+    size.height -
+    columns.length * LABEL_HEIGHT -
+    (columns.length - 1) * STACKED_ROUND_GAP -
     (rowCount - columns.length) * STACKED_CARD_GAP;
-  const maxCardHeight = (size.height - fixedHeight) / rowCount;
+  const halfWidthMetrics = getCardMetrics({
+    width: (size.width - STACKED_CARD_GAP) / 2,
+    height: cardsHeight / rowCount,
+  });
+  // The full-width cards share the height that the half-width cards cannot use.
+  const fullWidthRowCount = sumBy(columns.filter(isFullWidth), getStackedRowCount);
+  const halfWidthRowsHeight = (rowCount - fullWidthRowCount) * halfWidthMetrics.height;
+  const fullWidthMetrics = getCardMetrics({
+    width: size.width,
+    height: (cardsHeight - halfWidthRowsHeight) / Math.max(1, fullWidthRowCount),
+  });
 
   const labels: LabelFrame[] = [];
   const cards: CardFrame[] = [];
   let y = 0;
   for (const column of columns) {
-    const width = column.matchups.length === 1 ? size.width : (size.width - STACKED_CARD_GAP) / 2;
-    const metrics = getCardMetrics({ width, height: maxCardHeight });
-    labels.push(getLabel(column, { x: 0, y }, size.width));
+    const metrics = isFullWidth(column) ? fullWidthMetrics : halfWidthMetrics;
+    const roundRowCount = getStackedRowCount(column);
     const rowPitch = metrics.height + STACKED_CARD_GAP;
+    labels.push(getLabel(column, { x: 0, y }, size.width));
 
     for (const [index, matchup] of column.matchups.entries()) {
       cards.push({
         ...metrics,
-        x: index < getRowCount(column) ? 0 : width + STACKED_CARD_GAP,
-        y: y + LABEL_HEIGHT + (index % getRowCount(column)) * rowPitch,
+        x: index < roundRowCount ? 0 : metrics.width + STACKED_CARD_GAP,
+        y: y + LABEL_HEIGHT + (index % roundRowCount) * rowPitch,
         matchup,
       });
     }
-    y += LABEL_HEIGHT + getRowCount(column) * rowPitch - STACKED_CARD_GAP + STACKED_ROUND_GAP;
+    y += LABEL_HEIGHT + roundRowCount * rowPitch - STACKED_CARD_GAP + STACKED_ROUND_GAP;
   }
-  const connectors = getLinks(cards)
+  const singleRowMatchups = columns
+    .filter((column) => getStackedRowCount(column) === 1)
+    .flatMap(({ matchups }) => matchups);
+  const connectors = getLinks(cards.filter(({ matchup }) => singleRowMatchups.includes(matchup)))
     .filter(({ target }) => target.width === size.width)
     .map(({ source, target }) => getVerticalConnector(source, target));
   return { labels, cards, connectors };

@@ -16,7 +16,7 @@ const WIDTH_IN_UNITS = 6.8;
 const MIN_UNIT = 44;
 const MAX_UNIT = 136;
 /** The rows of a narrow card grow past `unit`, so that it still fills a high column. */
-const MAX_ROW_HEIGHT_IN_UNITS = 1.45;
+const MAX_ROW_HEIGHT_IN_UNITS = 1.7;
 const FOOTER_HEIGHT_IN_ROWS = 0.72;
 const HEIGHT_IN_ROWS = 2 + FOOTER_HEIGHT_IN_ROWS;
 const FOOTERLESS_PADDING = 4;

@@ -103,7 +103,7 @@ function SideStatus({
           key={part}
           size={unit * 0.54}
           color={isLive ? 'negative' : 'textSecondary'}
-          fitWidth={sideStatusWidth - 16}
+          fitWidth={sideStatusWidth * 0.86}
         >
           {part}
         </SlideText>

@@ -24,7 +24,7 @@ export const ROW_RATIOS = {
   mark: 0.48,
   score: 0.8,
 };
-const MIN_TINTED_UNIT = 72;
+const MIN_TINTED_UNIT = 66;
 
 interface MatchupSideRowProps {
   side: BracketSide;
@@ -86,7 +86,7 @@ export function MatchupSideRow(props: MatchupSideRowProps): ReactElement {
           </SlideText>
         </>
       ) : (
-        <SlideText size={unit * 0.52} font="light" color="textMuted" fitWidth={nameWidth}>
+        <SlideText size={unit * 0.52} color="textMuted" fitWidth={nameWidth}>
           {side.contenders
             ? formatTeamNames(side.contenders, nameWidth)
             : (side.placeholder ?? 'To be decided')}
