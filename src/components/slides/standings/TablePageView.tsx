@@ -7,8 +7,11 @@ import { useSlideLayout } from '../shared/slideEnvironment';
 import { StandingsTable } from './StandingsTable';
 import { TableLegend } from './TableLegend';
 import { getTableMetrics } from './tableMetrics';
+import { TeamCard } from './TeamCard';
 
 const NO_AP_RANKS = {};
+/** A portrait page with this few teams and no legend draws each as a card. */
+const MAX_CARD_COUNT = 3;
 
 interface TablePageViewProps {
   page: TablePage;
@@ -23,8 +26,26 @@ export function TablePageView({
   followedTeamIds,
   apRanks = NO_AP_RANKS,
 }: TablePageViewProps): ReactElement {
-  const { gap } = useSlideLayout();
+  const { shape, contentHeight, gap } = useSlideLayout();
   const metrics = useMemo(() => getTableMetrics(page, apRanks), [page, apRanks]);
+  const rows = page.grid.flat().flatMap((table) => table.rows);
+
+  if (shape === 'tall' && rows.length <= MAX_CARD_COUNT && page.legendLines.length === 0) {
+    return (
+      <Box style={{ gap }}>
+        {rows.map((row) => (
+          <TeamCard
+            key={row.team.id}
+            row={row}
+            columns={page.columns}
+            height={(contentHeight + gap) / rows.length - gap}
+            isFollowed={followedTeamIds.includes(row.team.id)}
+            apRank={apRanks[row.team.id]}
+          />
+        ))}
+      </Box>
+    );
+  }
   return (
     <Box style={styles.page}>
       <Box style={{ gap }}>
