@@ -17,9 +17,12 @@ import { Podium, PODIUM_SIZE } from './Podium';
 const HEADING_HEIGHT = 138;
 const MIN_PODIUM_HEIGHT = 270;
 const MAX_PODIUM_HEIGHT = 460;
-const PODIUM_HEIGHT_RATIO = 0.52;
-const MAX_COLUMN_COUNT = 3;
-const MIN_ROW_HEIGHT = 52;
+const PODIUM_HEIGHT_RATIO = 0.48;
+const MIN_COLUMN_LIMIT = 3;
+const PREFERRED_COLUMN_WIDTH = 400;
+const PREFERRED_ROW_HEIGHT = 52;
+/** Rows get this low before a driver is left out. */
+const MIN_ROW_HEIGHT = 36;
 const MIN_WIDTH_WITH_FULL_NAME = 350;
 const LIST_PADDING = 8;
 /** Positions that score points, or that reach the last part of qualifying. */
@@ -30,7 +33,7 @@ interface ClassificationViewProps {
   size: Size;
 }
 
-/** A session's top three, and as many of the other drivers as fit. */
+/** A session's top three, and as many other drivers as fit. The heading of a partial list says "Top 15". */
 export function ClassificationView({
   classification,
   size,
@@ -46,8 +49,14 @@ export function ClassificationView({
     : Math.min(bodyHeight, size.width * 0.6);
 
   const rowsHeight = bodyHeight - podiumHeight - gap - 2 * LIST_PADDING;
-  const maxRowCount = getFitCount(rowsHeight, MIN_ROW_HEIGHT);
-  const others = session.positions.slice(PODIUM_SIZE, PODIUM_SIZE + maxRowCount * MAX_COLUMN_COUNT);
+  const columnLimit = Math.max(MIN_COLUMN_LIMIT, getFitCount(size.width, PREFERRED_COLUMN_WIDTH));
+  const requiredRowCount = Math.ceil((session.positions.length - PODIUM_SIZE) / columnLimit);
+  const maxRowCount = Math.min(
+    Math.max(requiredRowCount, getFitCount(rowsHeight, PREFERRED_ROW_HEIGHT)),
+    getFitCount(rowsHeight, MIN_ROW_HEIGHT),
+  );
+  const others = session.positions.slice(PODIUM_SIZE, PODIUM_SIZE + maxRowCount * columnLimit);
+  const shownCount = PODIUM_SIZE + others.length;
   const columns = splitEvenly(others, maxRowCount);
   const rowSize = {
     width: size.width / columns.length,
@@ -63,7 +72,11 @@ export function ClassificationView({
           color={isLive ? 'negative' : 'textSecondary'}
           isUppercase
         >
-          {joinDetails(isLive ? session.name : `${session.name} result`, formatLap(session))}
+          {joinDetails(
+            isLive ? session.name : `${session.name} result`,
+            formatLap(session),
+            shownCount < session.positions.length && `Top ${shownCount}`,
+          )}
         </SlideText>
         <SlideText size={62} font="semibold" fitWidth={size.width}>
           {weekend.name}
@@ -97,7 +110,7 @@ interface DriverRowProps {
 }
 
 function DriverRow({ position, size, isHighlighted }: DriverRowProps): ReactElement {
-  const fontSize = Math.min(36, size.width / 8.6, size.height * 0.64);
+  const fontSize = Math.min(36, size.width / 8.6, size.height * 0.7);
   const padding = fontSize * 0.6;
   const numberWidth = fontSize * 1.4;
   const color = isHighlighted ? 'text' : 'textSecondary';

@@ -70,7 +70,7 @@ export function SchedulePanel({
         <SessionRow
           key={session.name}
           session={session}
-          fontSize={Math.min(isTall ? 34 : 40, size.width / 18.5)}
+          fontSize={Math.min(isTall ? 36 : 42, size.width / 17)}
           isNext={session === nextSession}
         />
       ))}
