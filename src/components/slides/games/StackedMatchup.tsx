@@ -14,7 +14,7 @@ import { SlideTeamBadge } from '../shared/SlideTeamBadge';
 import { SlideText } from '../shared/SlideText';
 import { BaseDiamond } from './BaseDiamond';
 import { measureScores, Score } from './Score';
-import { getStatusColor } from './statusColor';
+import { StatusHeadline } from './StatusHeadline';
 import { TeamName } from './TeamName';
 
 const STATUS_HEIGHT = 136;
@@ -66,14 +66,12 @@ function StatusRow({ game }: { game: Game }): ReactElement {
       : getStatusHeading(game, clock);
   return (
     <Row style={styles.status}>
-      <SlideText
+      <StatusHeadline
+        game={game}
+        text={headline}
         size={86}
-        font="numeralBold"
-        color={getStatusColor(game)}
-        fitWidth={contentWidth * (caption ? 0.48 : 0.95)}
-      >
-        {headline}
-      </SlideText>
+        width={contentWidth * (caption ? 0.48 : 0.95)}
+      />
       <Row style={{ gap: GAP }}>
         {caption !== undefined && (
           <SlideText size={42} fitWidth={contentWidth * (atBat ? 0.28 : 0.44)}>

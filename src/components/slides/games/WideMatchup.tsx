@@ -12,7 +12,7 @@ import { SlideTeamBadge } from '../shared/SlideTeamBadge';
 import { SlideText } from '../shared/SlideText';
 import { BaseDiamond } from './BaseDiamond';
 import { measureScores, Score } from './Score';
-import { getStatusColor } from './statusColor';
+import { StatusHeadline } from './StatusHeadline';
 import { TeamName } from './TeamName';
 
 /** The lengths in this file are for an area of this size, and are multiplied by `zoom`. */
@@ -100,14 +100,12 @@ function StatusColumn({ game, columns, zoom }: ColumnProps): ReactElement {
           {caption}
         </SlideText>
       )}
-      <SlideText
+      <StatusHeadline
+        game={game}
+        text={headline}
         size={columns.headline * zoom}
-        font="numeralBold"
-        color={getStatusColor(game)}
-        fitWidth={width * 0.8}
-      >
-        {headline}
-      </SlideText>
+        width={width * 0.8}
+      />
       {possession && (
         <>
           <Row style={{ gap: 10 * zoom }}>
@@ -138,7 +136,7 @@ export function WideMatchup({ game, height }: { game: Game; height: number }): R
   const designHeight = DESIGN_HEIGHT * (columns.badge / LONG_SCORE_COLUMNS.badge);
   const zoom = Math.min(contentWidth / DESIGN_WIDTH, height / designHeight);
   const scoreWidth = (contentWidth - (2 * columns.team + columns.status) * zoom) / 2;
-  const scoreSize = Math.min(height * 0.72, 420 * zoom, scoreWidth / measureScores(game));
+  const scoreSize = Math.min(height * 0.72, 420 * zoom, (scoreWidth * 0.93) / measureScores(game));
   const [firstSide, secondSide] = getSideOrder(game);
   const renderScore = (side: Side): ReactElement | false =>
     isStarted && (
