@@ -24,7 +24,6 @@ function CompactContent({ quote, width, height }: CardProps): ReactElement {
     height - HEADING_HEIGHTS.inline * textScale - getSessionLineHeight(lineSize) - GAP;
   return (
     <>
-      {' '}
       <InlineHeading quote={quote} width={width} textScale={textScale} />
       <IntradayChart quote={quote} width={width} height={chartHeight} />
       <SessionLine quote={quote} size={lineSize} />
@@ -37,10 +36,12 @@ function StackedContent({ quote, width, height }: CardProps): ReactElement {
   const textScale = Math.min(width / 500, height / 560, 1.3);
   const lineSize = Math.min(32, width / 20);
   const stats = height >= MIN_HEIGHT_WITH_STATS ? getStats(quote) : [];
+  // Without a chart, the figures take more of the card.
+  const statRowHeight = STAT_ROW_HEIGHT * (quote.intraday.length > 0 ? 1 : 2.5);
   const textHeight =
     HEADING_HEIGHTS.stacked * textScale +
     getSessionLineHeight(lineSize) +
-    stats.length * STAT_ROW_HEIGHT;
+    stats.length * statRowHeight;
   return (
     <>
       <StackedHeading quote={quote} width={width} textScale={textScale} />
@@ -51,7 +52,7 @@ function StackedContent({ quote, width, height }: CardProps): ReactElement {
         hasAxis={stats.length > 0}
       />
       <SessionLine quote={quote} size={lineSize} />
-      {stats.length > 0 && <QuoteStats stats={stats} />}
+      {stats.length > 0 && <QuoteStats stats={stats} width={width} rowHeight={statRowHeight} />}
     </>
   );
 }
@@ -64,13 +65,13 @@ function SplitContent({ quote, width, height }: CardProps): ReactElement {
   const lineSize = 36;
   const statsHeight = height - HEADING_HEIGHTS.stacked * textScale - 2 * GAP;
   const stats = getStats(quote).slice(0, Math.floor(statsHeight / STAT_ROW_HEIGHT));
-  const statRowHeight = Math.min(statsHeight / stats.length, 2 * STAT_ROW_HEIGHT);
+  const statRowHeight = Math.min(statsHeight / stats.length, 2.5 * STAT_ROW_HEIGHT);
   const chartHeight = height - getSessionLineHeight(lineSize) - GAP;
   return (
     <Box style={styles.split}>
       <Box style={[styles.column, { width: textWidth }]}>
         <StackedHeading quote={quote} width={textWidth} textScale={textScale} />
-        <QuoteStats stats={stats} rowHeight={statRowHeight} />
+        <QuoteStats stats={stats} width={textWidth} rowHeight={statRowHeight} />
       </Box>
       <Box style={[styles.column, { width: chartWidth }]}>
         <IntradayChart quote={quote} width={chartWidth} height={chartHeight} hasAxis />

@@ -9,6 +9,7 @@ import { Box, Row } from '../shared/Box';
 import { SlideText } from '../shared/SlideText';
 
 export const STAT_ROW_HEIGHT = 56;
+const MAX_TEXT_SCALE = 1.35;
 
 interface Stat {
   label: string;
@@ -29,19 +30,22 @@ export function getStats({ price, previousClose, dayRange, yearRange, volume }: 
 
 export function QuoteStats({
   stats,
-  rowHeight = STAT_ROW_HEIGHT,
+  width,
+  rowHeight,
 }: {
   stats: Stat[];
-  rowHeight?: number;
+  width: number;
+  rowHeight: number;
 }): ReactElement {
+  const textScale = Math.min(rowHeight / STAT_ROW_HEIGHT, MAX_TEXT_SCALE);
   return (
     <Box>
       {stats.map(({ label, value }) => (
         <Row key={label} style={[styles.row, { height: rowHeight }]}>
-          <SlideText size={28} font="light" color="textSecondary">
+          <SlideText size={28 * textScale} font="light" color="textSecondary">
             {label}
           </SlideText>
-          <SlideText size={36} font="numeral">
+          <SlideText size={36 * textScale} font="numeral" fitWidth={width * 0.66}>
             {value}
           </SlideText>
         </Row>
