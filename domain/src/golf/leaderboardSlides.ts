@@ -2,6 +2,7 @@ import { groupBy, splitEvenly } from '../collections/arrays';
 import { memoizeByIdentity } from '../collections/memoize';
 import type { SlideLayout } from '../slides/layout';
 import { getPageFields, type SlideBase } from '../slides/slideSource';
+import { formatPageLabel, joinDetails } from '../text/formatText';
 import { formatEventProgress, getEventHeading, getEventSummary } from './events';
 import type { GolfCourse, GolfCut, GolfEntry, GolfEvent, GolfEventSummary } from './golf';
 import { GOLF_LEADERBOARD_KEY } from './golfFeeds';
@@ -99,6 +100,7 @@ export function buildLeaderboardSlides(
     ...sharedFields,
     ...getPageFields(`golf/${event.id}/leaderboard`, index, pages.length),
     ...page,
+    subtitle: joinDetails(sharedFields.subtitle, formatPageLabel(index, pages.length)),
     view: 'leaderboard',
   }));
 }
@@ -118,6 +120,7 @@ export function buildTeeTimesSlides(
     ...heading,
     ...getPageFields(`golf/${event.id}/tee-times`, index, pages.length),
     ...page,
+    subtitle: joinDetails(heading.subtitle, formatPageLabel(index, pages.length)),
     view: 'teeTimes',
     feedKeys: [GOLF_LEADERBOARD_KEY],
     followedGolferIds,

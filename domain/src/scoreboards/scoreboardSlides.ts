@@ -15,7 +15,7 @@ import {
   type SlideContext,
   type SlideSource,
 } from '../slides/slideSource';
-import { joinDetails } from '../text/formatText';
+import { formatPageLabel, joinDetails } from '../text/formatText';
 import { selectScoreboardGames } from './scoreboardGames';
 import { getPageSize } from './scoreboardGrid';
 
@@ -62,7 +62,7 @@ function buildLeagueSlides(
     title: LEAGUES[league].name,
     subtitle: onlyGame
       ? formatGameContext(onlyGame)
-      : joinDetails(description, pages.length > 1 && `${index + 1} of ${pages.length}`),
+      : joinDetails(description, formatPageLabel(index, pages.length)),
     isLive: onlyGame?.status === 'live',
     feedKeys: [feedKey],
     games: pageGames,

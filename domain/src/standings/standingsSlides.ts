@@ -10,7 +10,7 @@ import {
   type SlideContext,
   type SlideSource,
 } from '../slides/slideSource';
-import { joinDetails } from '../text/formatText';
+import { formatPageLabel, joinDetails } from '../text/formatText';
 import { isCollegeLeagueId, selectConferences } from './collegeConferences';
 import {
   createCollegeView,
@@ -84,14 +84,14 @@ function createViewSlides(
   getSubtitle: (pageName: string) => string,
 ): StandingsSlide[] {
   return paginateView(view, layout).map((tablePage, index, { length }) => {
-    const isContinued = length > 1 && tablePage.name === view.name;
+    const isContinued = tablePage.name === view.name;
     return {
       ...getPageFields(`standings/${league}/${view.id}`, index, length),
       ...fields,
       kind: 'standings',
       subtitle: joinDetails(
         getSubtitle(tablePage.name),
-        isContinued && `${index + 1} of ${length}`,
+        isContinued && formatPageLabel(index, length),
       ),
       tablePage,
     };
@@ -131,7 +131,7 @@ function buildTableSlides(league: TeamLeagueId, context: SlideContext): Standing
   };
   return getViews(league, standings, content).flatMap((view) =>
     createViewSlides(league, view, layout, fields, (pageName) =>
-      joinDetails(pageName, standings.seasonLabel),
+      joinDetails(pageName !== name && pageName, standings.seasonLabel),
     ),
   );
 }

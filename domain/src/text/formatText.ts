@@ -28,3 +28,8 @@ export function countCharacters(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return [...text].slice(0, maxLength).join('');
 }
+
+/** Returns "2 of 3" for the end of a subtitle, or undefined for the only page. */
+export function formatPageLabel(index: number, count: number): string | undefined {
+  return count > 1 ? `${index + 1} of ${count}` : undefined;
+}

@@ -3,6 +3,7 @@ import { isDefined, splitEvenly } from '../collections/arrays';
 import { hasStarted } from '../games/gameStatus';
 import type { SlideLayout } from '../slides/layout';
 import { getPageFields } from '../slides/slideSource';
+import { formatPageLabel } from '../text/formatText';
 import { buildColumn, buildMatchup, type MatchupContext } from './matchups';
 import { getRoundLabel, ROUNDS } from './rounds';
 import { type BracketSlide, createBracketSlide, formatSubtitle } from './slideTypes';
@@ -48,7 +49,7 @@ export function buildOpeningRoundSlides(
       {
         ...getPageFields('bracket/opening-round', pageIndex, pages.length),
         title: getRoundLabel(ROUNDS.opening),
-        subtitle: formatSubtitle(pages.length > 1 && `Page ${pageIndex + 1} of ${pages.length}`),
+        subtitle: formatSubtitle(formatPageLabel(pageIndex, pages.length)),
       },
       groups.flatMap((group) => buildGroupColumns(group, context)),
     );

@@ -1,7 +1,7 @@
 import { splitEvenly } from '../collections/arrays';
 import { getFitCount, type SlideLayout } from '../slides/layout';
 import { getPageFields } from '../slides/slideSource';
-import { joinDetails } from '../text/formatText';
+import { formatPageLabel, joinDetails } from '../text/formatText';
 import { PICK_STATES, type PickSummary } from './pickSummary';
 import { COMMON_SLIDE_FIELDS, type PicksSlide } from './slideTypes';
 
@@ -40,10 +40,7 @@ export function buildPicksSlides(
     ...COMMON_SLIDE_FIELDS,
     ...getPageFields('bracket/picks', pageIndex, pages.length),
     title: 'My Teams',
-    subtitle: joinDetails(
-      describeSurvivors(summaries),
-      pages.length > 1 && `Page ${pageIndex + 1} of ${pages.length}`,
-    ),
+    subtitle: joinDetails(describeSurvivors(summaries), formatPageLabel(pageIndex, pages.length)),
     isLive: pageSummaries.some(({ state }) => state === 'playing'),
     view: 'picks',
     rows: splitEvenly(pageSummaries, columnCount),

@@ -2,7 +2,7 @@ import { splitEvenly } from '@rafters/domain/collections/arrays';
 import { formatMarketStatus } from '@rafters/domain/markets/formatQuote';
 import { getCardGrid } from '@rafters/domain/markets/marketsLayout';
 import type { MarketsSlide } from '@rafters/domain/markets/marketsSlides';
-import { joinDetails } from '@rafters/domain/text/formatText';
+import { formatPageLabel, joinDetails } from '@rafters/domain/text/formatText';
 import type { ReactElement } from 'react';
 
 import { SlideFrame } from '@/components/display/SlideFrame';
@@ -18,7 +18,7 @@ export function MarketsSlideView({ slide }: { slide: MarketsSlide }): ReactEleme
   const { contentWidth, gap } = layout;
   const subtitle = joinDetails(
     formatMarketStatus(useSlideClock()),
-    page && page.count > 1 && `${page.index + 1} of ${page.count}`,
+    page && formatPageLabel(page.index, page.count),
   );
   const grid = getCardGrid(layout, indexes.length > 0);
   const rows = splitEvenly(quotes, grid.columnCount);

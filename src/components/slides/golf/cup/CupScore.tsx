@@ -38,9 +38,9 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
   const { contentWidth: width } = useSlideLayout();
   const [firstTeam, secondTeam] = teams;
   const isStacked = height >= MIN_STACKED_HEIGHT;
-  const pointsSize = isStacked ? Math.min(height * 0.6, width * 0.3) : height * 0.86;
-  const nameSize = pointsSize * (isStacked ? 0.28 : 0.42);
+  const pointsSize = isStacked ? Math.min(height * 0.6, width * 0.36) : height * 0.86;
   const middle = width / 2;
+  const nameSize = isStacked ? Math.min(pointsSize * 0.28, middle * 0.14) : pointsSize * 0.42;
 
   const renderTeam = (
     team: CupTeam,
@@ -56,7 +56,7 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
           isStacked ? styles.stackedTeam : [styles.inlineTeam, { flexDirection: direction }],
         ]}
       >
-        <Row style={[styles.name, { flexDirection: direction }]}>
+        <Row style={[styles.name, { flexDirection: direction, height: nameSize * 1.3 }]}>
           <SlideText
             size={nameSize}
             font="semibold"

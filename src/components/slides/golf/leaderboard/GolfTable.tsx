@@ -1,6 +1,4 @@
 import { TABLE_DIVIDER_HEIGHT, TABLE_HEADER_HEIGHT } from '@rafters/domain/golf/golfLayout';
-import type { SlidePage } from '@rafters/domain/slides/slideSource';
-import { joinDetails } from '@rafters/domain/text/formatText';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,13 +20,11 @@ export interface TableColumn {
 /** A table whose rows share the height of the slide. */
 export function GolfTable({
   columns,
-  page,
   note,
   children,
 }: {
   columns: TableColumn[];
-  page?: SlidePage;
-  /** Follows the page number in the header. */
+  /** Follows the label of the column without a width. */
   note?: string;
   children: ReactNode;
 }): ReactElement {
@@ -43,12 +39,9 @@ export function GolfTable({
             <SlideText size={24} isUppercase>
               {label}
             </SlideText>
-            {width === undefined && (
+            {width === undefined && note !== undefined && (
               <SlideText size={24} font="light" color="textSecondary">
-                {joinDetails(
-                  page && page.count > 1 && `Page ${page.index + 1} of ${page.count}`,
-                  note,
-                )}
+                {note}
               </SlideText>
             )}
           </Row>

@@ -27,7 +27,7 @@ import { GolfTableRow } from './GolfTable';
 import type { LeaderboardMetrics } from './leaderboardMetrics';
 
 const NAME_GAP = 16;
-const COUNTRY_SIZE = 26;
+const COUNTRY_SIZE = 28;
 /** Room for the longest country beside the longest name; a narrower column shows no country. */
 const MIN_WIDTH_FOR_COUNTRY = 520;
 
@@ -191,7 +191,7 @@ export function LeaderboardRow(props: LeaderboardRowProps): ReactElement {
           <Box
             style={[
               styles.total,
-              { width: metrics.total * 0.82, height: textSize * 1.3 },
+              { width: metrics.total * 0.82, height: textSize * 1.24 },
               isHighlighted && styles.highlightedTotal,
             ]}
           >

@@ -10,7 +10,7 @@ import { getLeaderboardMetrics } from './leaderboardMetrics';
 import { LeaderboardRow } from './LeaderboardRow';
 
 export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactElement {
-  const { event, rows, pinnedRows, cutLine, followedGolferIds, page } = slide;
+  const { event, rows, pinnedRows, cutLine, followedGolferIds } = slide;
   const layout = useSlideLayout();
   const metrics = getLeaderboardMetrics(layout, event);
   const activeEntries = [...rows, ...pinnedRows].filter(isActiveEntry);
@@ -49,7 +49,7 @@ export function LeaderboardView({ slide }: { slide: LeaderboardSlide }): ReactEl
   );
 
   return (
-    <GolfTable columns={columns} page={page} note={note}>
+    <GolfTable columns={columns} note={note}>
       {rows.map((entry) => (
         <Fragment key={entry.id}>
           {entry.id === cutLine?.entryId && (

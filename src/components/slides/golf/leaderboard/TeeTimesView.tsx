@@ -14,15 +14,15 @@ import { GolferNames } from '../GolferNames';
 import { GolfTable, GolfTableDivider, GolfTableRow, TABLE_PADDING } from './GolfTable';
 
 const METRICS = {
-  wide: { timeWidth: 300, holeWidth: 150, timeSize: 50, nameSize: 40 },
-  compact: { timeWidth: 240, holeWidth: 110, timeSize: 42, nameSize: 34 },
+  wide: { timeWidth: 300, holeWidth: 150, timeSize: 52, nameSize: 46 },
+  compact: { timeWidth: 240, holeWidth: 110, timeSize: 44, nameSize: 38 },
   tall: { timeWidth: 220, holeWidth: 110, timeSize: 40, nameSize: 30 },
 };
 
 export function TeeTimesView({ slide }: { slide: TeeTimesSlide }): ReactElement {
   const { shape, contentWidth } = useSlideLayout();
   const clock = useSlideClock();
-  const { rows, pinnedRows, followedGolferIds, page } = slide;
+  const { rows, pinnedRows, followedGolferIds } = slide;
   const { timeWidth, holeWidth, timeSize, nameSize } = METRICS[shape];
   const isTall = shape === 'tall';
   const namesWidth = contentWidth - 2 * TABLE_PADDING - timeWidth - holeWidth;
@@ -52,7 +52,7 @@ export function TeeTimesView({ slide }: { slide: TeeTimesSlide }): ReactElement 
             <GolferNames
               golfers={golfers}
               followedGolferIds={followedGolferIds}
-              size={golfers.length > 1 ? nameSize * 0.8 : nameSize}
+              size={golfers.length > 1 ? nameSize * 0.7 : nameSize}
               width={entryWidth - 20}
             />
           </Box>
@@ -68,7 +68,6 @@ export function TeeTimesView({ slide }: { slide: TeeTimesSlide }): ReactElement 
         { label: 'Hole', width: holeWidth },
         { label: 'Players' },
       ]}
-      page={page}
     >
       {rows.map(renderGroup)}
       {pinnedRows.length > 0 && <GolfTableDivider label="Your golfers" color="positive" />}

@@ -11,7 +11,7 @@ const METRICS = {
     today: 140,
     thru: 140,
     round: 112,
-    textSize: 44,
+    textSize: 50,
   },
   compact: {
     position: 88,
@@ -20,7 +20,7 @@ const METRICS = {
     today: 104,
     thru: 104,
     round: 84,
-    textSize: 38,
+    textSize: 42,
   },
   tall: { position: 64, movement: 56, total: 92, today: 84, thru: 76, round: 60, textSize: 36 },
 } satisfies Record<LayoutShape, object>;
