@@ -31,6 +31,21 @@ test('shows the after-hours price and its time beside the close', () => {
   }
 });
 
+test('shows a card for each symbol of a watchlist on a phone', () => {
+  const symbols = ['AAPL', 'MSFT', 'NVDA', 'AMZN'];
+  renderSlide(
+    buildSlideContext({
+      follows: symbols.map((symbol) => `symbol:${symbol}`),
+      feeds: Object.fromEntries(
+        symbols.map((symbol) => [`quote/${symbol}`, buildQuote({ symbol })]),
+      ),
+      viewport: { width: 390, height: 844 },
+    }),
+  );
+
+  for (const symbol of symbols) expect(screen.getByText(symbol)).toBeOnTheScreen();
+});
+
 test('takes the session from the clock rather than from the cached quote', () => {
   renderQuote({ session: 'regular' }, '2027-01-16T17:00Z');
 
