@@ -41,6 +41,8 @@ const CURRENT_COLUMN_WEIGHT = 1.25;
 const CRAMPED_COLUMN_WEIGHT = 1.5;
 /** The first of three rounds takes half of the width while the other two are still undecided. */
 const OPENING_COLUMN_WEIGHT = 2.1;
+/** A card after a round of flat ones still has room for its footer. */
+const MIN_LATER_CARD_HEIGHT = 180;
 const CARD_GAP_RATIO = 0.09;
 const STACKED_ROUND_GAP = 28;
 const STACKED_CARD_GAP = 16;
@@ -120,12 +122,16 @@ export function getColumnGeometry(columns: BracketColumn[], size: Size): Bracket
   let x = 0;
   // The rounds after the current one are not drawn larger than it, so that it stays the focal point.
   let maxUnit: number | undefined;
+  let maxHeight = Infinity;
   for (const { column, laneIndexes, laneHeight, maxCardHeight, weight } of plans) {
     const metrics = getCardMetrics(
-      { width: weight * widthPerWeight, height: maxCardHeight },
+      { width: weight * widthPerWeight, height: Math.min(maxCardHeight, maxHeight) },
       maxUnit,
     );
-    if (column.isCurrent) maxUnit = metrics.unit;
+    if (column.isCurrent) {
+      maxUnit = metrics.unit;
+      maxHeight = Math.max(metrics.height, MIN_LATER_CARD_HEIGHT);
+    }
     labels.push(getLabel(column, { x, y: 0 }, metrics.width));
 
     for (const [index, matchup] of column.matchups.entries()) {

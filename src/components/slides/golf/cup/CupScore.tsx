@@ -40,7 +40,7 @@ export function CupScore({ teams, isFinal, height }: CupScoreProps): ReactElemen
   const isStacked = height >= MIN_STACKED_HEIGHT;
   const pointsSize = isStacked ? Math.min(height * 0.6, width * 0.36) : height * 0.86;
   const middle = width / 2;
-  const nameSize = isStacked ? Math.min(pointsSize * 0.28, middle * 0.14) : pointsSize * 0.42;
+  const nameSize = isStacked ? Math.min(pointsSize * 0.28, middle * 0.115) : pointsSize * 0.42;
 
   const renderTeam = (
     team: CupTeam,
