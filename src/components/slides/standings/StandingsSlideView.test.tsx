@@ -53,3 +53,14 @@ test.each([
 
   expect(getFollowedRow().getByText(expectedText)).toBeOnTheScreen();
 });
+
+test("shows a short table's team as a card with its AP rank in portrait", () => {
+  const follows = ['league:ncaaf', 'team:ncaaf:130'];
+  const viewport = { width: 390, height: 844 };
+
+  renderSlide(buildSlideContext({ follows, feeds, viewport }), (slide) =>
+    slide.id.includes('conference'),
+  );
+
+  expect(getFollowedRow().getByText('1st · AP No. 18')).toBeOnTheScreen();
+});
