@@ -30,6 +30,11 @@ export function getTextColorOn(fill: string): string {
     : DARK_TEXT;
 }
 
+/** Large text needs a contrast of only 3, so it stays white on the mid-tones that many teams wear. */
+export function getLargeTextColorOn(fill: string): string {
+  return getContrastRatio(fill, LIGHT_TEXT) >= 3 ? LIGHT_TEXT : DARK_TEXT;
+}
+
 /** Returns `from` at `ratio` 0 and `to` at `ratio` 1. */
 export function mixColors(from: string, to: string, ratio: number): string {
   const toChannels = getChannels(to);

@@ -1,8 +1,7 @@
-import { getYear } from '@rafters/domain/tournament/calendar';
 import { TOURNAMENT_KEY, type Tournament } from '@rafters/domain/tournament/tournament';
 import { buildTournament } from '@rafters/domain/tournament/buildTournament';
 import type { Game } from '@rafters/domain/games/game';
-import { EASTERN_TIME_ZONE, getCalendarDate } from '@rafters/domain/time/zonedTime';
+import { EASTERN_TIME_ZONE, getCalendarDate, getYear } from '@rafters/domain/time/zonedTime';
 
 import { listEventsInRound } from '../builders/tournament';
 import { expect, test } from './fixtures';

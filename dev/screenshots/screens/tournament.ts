@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { EASTERN_TIME_ZONE, getCalendarDate } from '@rafters/domain/time/zonedTime';
+import { EASTERN_TIME_ZONE, getCalendarDate, getYear } from '@rafters/domain/time/zonedTime';
 import { buildTournament } from '@rafters/domain/tournament/buildTournament';
-import { getYear } from '@rafters/domain/tournament/calendar';
 import { TOURNAMENT_KEY } from '@rafters/domain/tournament/tournament';
 
 import type { ScreenShot } from '../screenShot';

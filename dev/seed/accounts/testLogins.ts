@@ -1,5 +1,4 @@
-import { EASTERN_TIME_ZONE, getCalendarDate } from '@rafters/domain/time/zonedTime';
-import { getYear } from '@rafters/domain/tournament/calendar';
+import { EASTERN_TIME_ZONE, getCalendarDate, getYear } from '@rafters/domain/time/zonedTime';
 
 import type { AccountOptions } from './createAccount';
 

@@ -1,6 +1,6 @@
 import { sumBy } from '@rafters/domain/collections/arrays';
 import type { Game, Team } from '@rafters/domain/games/game';
-import { findGameTeam } from '@rafters/domain/playoffs/series';
+import { findGameTeam } from '@rafters/domain/games/gameTeams';
 import { rankByRecord } from '@rafters/domain/standings/rankTeams';
 import type { StandingsGroup, TeamStanding } from '@rafters/domain/standings/standings';
 import { addDays, EASTERN_TIME_ZONE, getEpochMs } from '@rafters/domain/time/zonedTime';

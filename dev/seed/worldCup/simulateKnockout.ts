@@ -1,7 +1,7 @@
 import { createRange } from '@rafters/domain/collections/arrays';
 import type { Game, GameTeam, Team } from '@rafters/domain/games/game';
 import { getOpposingSide, getWinningSide } from '@rafters/domain/games/gameStatus';
-import { toTeam } from '@rafters/domain/playoffs/series';
+import { toTeam } from '@rafters/domain/games/gameTeams';
 import type { StandingsGroup } from '@rafters/domain/standings/standings';
 import { KNOCKOUT_STAGES, type Stage, type WorldCupMatch } from '@rafters/domain/worldCup/worldCup';
 

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
-import { EASTERN_TIME_ZONE, isValidTimeZone } from '../time/zonedTime';
+import { isValidTimeZone } from '../time/zonedTime';
 import { followSchema } from './follows';
 import { messageSchema } from './messages';
 import { rotationSettingsSchema } from './rotationSettings';
 
 /** `users/{uid}`. */
 export const profileSchema = z.object({
-  timeZone: z.string().refine(isValidTimeZone).catch(EASTERN_TIME_ZONE),
+  // A device whose time zone database lacks the owner's zone uses its own.
+  timeZone: z
+    .string()
+    .refine(isValidTimeZone)
+    .catch(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
   clock24h: z.boolean().catch(false),
 });
 export type Profile = z.infer<typeof profileSchema>;

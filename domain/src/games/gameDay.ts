@@ -7,12 +7,15 @@ import { getGameDate } from './gameStatus';
 const FINAL_EXPIRY_MINUTE = 11 * 60;
 /** A game that is late to start stays on show for this long, even past midnight. */
 const LATE_START_MS = 6 * HOUR_MS;
+/** A game that starts this soon is tonight's, even if midnight comes first. */
+const IMMINENT_START_MS = 4 * HOUR_MS;
 
 /** The owner's day as instants, so that testing a game needs no time zone conversion. */
 export interface GameDay {
   timeZone: string;
   date: CalendarDate;
   startMs: number;
+  /** Midnight, or later while a game after midnight would be imminent. */
   endMs: number;
   /** Finals that started before this instant have left the rotation. */
   earliestFinalMs: number;
@@ -27,7 +30,7 @@ export function getGameDay(nowMs: number, timeZone: string): GameDay {
     timeZone,
     date,
     startMs,
-    endMs: getEpochMs(addDays(date, 1), 0, timeZone),
+    endMs: Math.max(getEpochMs(addDays(date, 1), 0, timeZone), nowMs + IMMINENT_START_MS),
     earliestFinalMs: isMorning ? getEpochMs(addDays(date, -1), 0, timeZone) : startMs,
     earliestScheduledMs: Math.min(startMs, nowMs - LATE_START_MS),
   };

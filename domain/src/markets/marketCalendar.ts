@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, getWeekday } from '../time/zonedTime';
+import { addDays, type CalendarDate, getWeekday, getYear } from '../time/zonedTime';
 
 // The New York Stock Exchange's calendar, as rules rather than dates so that it never runs out.
 
@@ -43,10 +43,6 @@ function getHolidays(year: number): CalendarDate[] {
     getThanksgiving(year),
     getObservedDate(`${year}-12-25`),
   ];
-}
-
-function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
 }
 
 export function isTradingDay(date: CalendarDate): boolean {

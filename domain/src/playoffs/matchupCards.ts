@@ -1,10 +1,10 @@
 import type { BracketMatchup, BracketSide } from '../brackets/bracket';
 import type { Game } from '../games/game';
 import { hasStarted } from '../games/gameStatus';
+import { findGameTeam } from '../games/gameTeams';
 import { formatOrdinal } from '../text/formatText';
 import type { PlayoffFormat, RoundFormat } from './playoffFormats';
 import type { PlayoffMatchup, PlayoffSide } from './playoffs';
-import { findGameTeam } from './series';
 
 export function getRoundFormat(format: PlayoffFormat, { roundId }: PlayoffMatchup): RoundFormat {
   const round = [...(format.qualifying?.games ?? []), ...format.rounds].find(

@@ -1,6 +1,6 @@
+import { getKnownTeams } from '../games/gameTeams';
 import { DAY_MS } from '../time/durations';
 import type { PlayoffMatchup, PostseasonGame } from './playoffs';
-import { getKnownTeams } from './series';
 
 /** The picture appears this long before the first game whose teams are known. */
 export const LEAD_MS = 7 * DAY_MS;

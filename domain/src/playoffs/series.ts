@@ -1,7 +1,8 @@
 import { groupBy, isDefined, sumBy } from '../collections/arrays';
-import type { Game, GameTeam, Team } from '../games/game';
+import type { Game, Team } from '../games/game';
 import { compareByStart } from '../games/gameOrder';
 import { getWinningSide, hasStarted } from '../games/gameStatus';
+import { findGameTeam, getKnownTeams, toTeam } from '../games/gameTeams';
 import type { RoundFormat } from './playoffFormats';
 import type { PlayoffMatchup, PlayoffSide, PostseasonGame } from './playoffs';
 
@@ -11,27 +12,6 @@ export interface Series {
   teams: Team[];
   games: Game[];
   conferenceIndex?: number;
-}
-
-export function getKnownTeams({ home, away }: Game): GameTeam[] {
-  return [home, away].filter((team) => !team.isPlaceholder);
-}
-
-export function findGameTeam(game: Game, teamId: string | undefined): GameTeam | undefined {
-  return getKnownTeams(game).find((team) => team.id === teamId);
-}
-
-/** Drops the fields that describe one game. */
-export function toTeam({
-  id,
-  name,
-  shortName,
-  abbreviation,
-  color,
-  alternateColor,
-  logoUrl,
-}: Team): Team {
-  return { id, name, shortName, abbreviation, color, alternateColor, logoUrl };
 }
 
 export function getWinnerId(game: Game): string | undefined {

@@ -2,6 +2,7 @@ import type { BracketSide, Champion } from '../brackets/bracket';
 import { createRange } from '../collections/arrays';
 import type { Game } from '../games/game';
 import { hasStarted } from '../games/gameStatus';
+import { findGameTeam } from '../games/gameTeams';
 import { joinDetails } from '../text/formatText';
 import {
   findCurrentGame,
@@ -15,7 +16,6 @@ import {
 } from './matchupCards';
 import type { PlayoffFormat } from './playoffFormats';
 import type { PlayoffMatchup, Playoffs } from './playoffs';
-import { findGameTeam } from './series';
 
 export interface SpotlightSide extends BracketSide {
   /** "No. 2 seed". */

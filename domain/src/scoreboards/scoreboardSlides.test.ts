@@ -26,6 +26,15 @@ test('orders games as live, scheduled, final, postponed', () => {
   expect(getGameIds(games)).toEqual(['live', 'scheduled', 'final', 'postponed']);
 });
 
+test("late in the evening, a game just after midnight joins tonight's", () => {
+  const games = [
+    buildGame({ id: 'live', status: 'live' }),
+    buildGame({ id: 'after-midnight', startUtc: '2027-01-12T05:05Z' }),
+    buildGame({ id: 'tomorrow', startUtc: '2027-01-13T00:00Z' }),
+  ];
+  expect(getGameIds(games, { now: '2027-01-12T03:41Z' })).toEqual(['live', 'after-midnight']);
+});
+
 test('orders college games by AP rank, then by start time', () => {
   const games = [
     buildGame({ league: 'ncaaf', id: 'late', startUtc: '2027-01-12T02:00Z' }),

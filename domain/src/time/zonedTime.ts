@@ -80,6 +80,10 @@ export function getDayDifference(date: CalendarDate, baseDate: CalendarDate): nu
   return (Date.parse(date) - Date.parse(baseDate)) / DAY_MS;
 }
 
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay();

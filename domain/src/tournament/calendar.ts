@@ -5,6 +5,7 @@ import {
   EASTERN_TIME_ZONE,
   getCalendarDate,
   getWeekday,
+  getYear,
 } from '../time/zonedTime';
 import type { Tournament } from './tournament';
 
@@ -14,10 +15,6 @@ const LAST_DAY = '04-09';
 const FIRST_DAY_OF_NEXT_SEASON = '04-01';
 /** From the start of the final until a week after its end. */
 const DISPLAY_DURATION_MS = 7 * DAY_MS + 3 * HOUR_MS;
-
-export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
-}
 
 export function isBeforeTournamentWeeks(date: CalendarDate): boolean {
   return date.slice(5) < FIRST_DAY;

@@ -1,5 +1,6 @@
-import type { GameTeam, Side, Team } from '../games/game';
+import type { Side } from '../games/game';
 import { getWinningSide } from '../games/gameStatus';
+import { getKnownTeams, toTeam } from '../games/gameTeams';
 import { ROUNDS, SEED_ORDER } from './rounds';
 import type { TournamentEvent, TournamentTeam } from './tournament';
 
@@ -14,19 +15,11 @@ export interface Entrant {
 
 export type EntrantsById = ReadonlyMap<string, Entrant>;
 
-export function getKnownTeams({ game }: TournamentEvent): GameTeam[] {
-  return [game.home, game.away].filter((team) => !team.isPlaceholder);
-}
-
 /** The two seeds of a first-round game add up to 17, so either one gives the other. */
 function getSeed({ round, homeSeed, awaySeed }: TournamentEvent, side: Side): number | undefined {
   const [seed, opponentSeed] = side === 'home' ? [homeSeed, awaySeed] : [awaySeed, homeSeed];
   if (seed !== undefined || opponentSeed === undefined || round !== ROUNDS.first) return seed;
   return SEED_ORDER.length + 1 - opponentSeed;
-}
-
-function toTeam({ id, name, shortName, abbreviation, color, alternateColor, logoUrl }: Team): Team {
-  return { id, name, shortName, abbreviation, color, alternateColor, logoUrl };
 }
 
 /** Merges each team's games. The result does not depend on the order of `events`. */
@@ -54,5 +47,5 @@ export function collectEntrants(events: readonly TournamentEvent[]): EntrantsByI
 }
 
 export function getEventEntrants(event: TournamentEvent, entrants: EntrantsById): Entrant[] {
-  return getKnownTeams(event).flatMap(({ id }) => entrants.get(id) ?? []);
+  return getKnownTeams(event.game).flatMap(({ id }) => entrants.get(id) ?? []);
 }

@@ -1,6 +1,6 @@
 import { getGameDate } from '../games/gameStatus';
+import { getKnownTeams } from '../games/gameTeams';
 import { EASTERN_TIME_ZONE } from '../time/zonedTime';
-import { getKnownTeams } from './field';
 import type { TournamentEvent, TournamentSlot } from './tournament';
 
 /**
@@ -13,13 +13,13 @@ export function placeEvents(
 ): TournamentSlot[] {
   const placedGames = slots.map(({ teamIds }) => {
     const games = events
-      .filter((event) => getKnownTeams(event).some(({ id }) => teamIds.includes(id)))
+      .filter((event) => getKnownTeams(event.game).some(({ id }) => teamIds.includes(id)))
       .map(({ game }) => game);
     // A postponed game can stay listed beside the game that replaces it.
     return games.find(({ status }) => status !== 'postponed') ?? games[0];
   });
   const unplacedGames = events
-    .filter((event) => getKnownTeams(event).length === 0)
+    .filter((event) => getKnownTeams(event.game).length === 0)
     .map(({ game }) => game);
   const freeSlotCount = placedGames.filter((game) => !game).length;
   const dates = new Set(unplacedGames.map((game) => getGameDate(game, EASTERN_TIME_ZONE)));

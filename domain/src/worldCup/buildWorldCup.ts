@@ -1,7 +1,8 @@
 import { createRange } from '../collections/arrays';
 import type { GameTeam } from '../games/game';
 import { compareByStart } from '../games/gameOrder';
-import { findGameTeam, getKnownTeams, getWinnerId, toTeam } from '../playoffs/series';
+import { findGameTeam, getKnownTeams, toTeam } from '../games/gameTeams';
+import { getWinnerId } from '../playoffs/series';
 import {
   KNOCKOUT_STAGES,
   type KnockoutSide,

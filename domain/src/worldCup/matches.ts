@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '../collections/memoize';
 import type { GameTeam, Team } from '../games/game';
 import { compareByStart } from '../games/gameOrder';
-import { findGameTeam, getKnownTeams, toTeam } from '../playoffs/series';
+import { findGameTeam, getKnownTeams, toTeam } from '../games/gameTeams';
 import { type KnockoutSide, type WorldCup, type WorldCupMatch } from './worldCup';
 
 function fillPlaceholder(gameTeam: GameTeam, { team }: KnockoutSide): GameTeam {

@@ -3,7 +3,7 @@ import type { BracketColumn, BracketMatchup, Champion } from '../brackets/bracke
 import { splitEvenly } from '../collections/arrays';
 import { type FeedKey, getFeedData } from '../feeds/feedKey';
 import { getGameDate } from '../games/gameStatus';
-import { getKnownTeams } from '../playoffs/series';
+import { getKnownTeams } from '../games/gameTeams';
 import type { Spotlight } from '../playoffs/spotlight';
 import type { SlideLayout } from '../slides/layout';
 import { getPageFields, type SlideBase, type SlideSource } from '../slides/slideSource';

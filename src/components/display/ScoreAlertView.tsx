@@ -13,7 +13,7 @@ import { useSlideClock, useSlideLayout } from '@/components/slides/shared/slideE
 import { SlideText } from '@/components/slides/shared/SlideText';
 import { SlideTeamBadge } from '@/components/slides/shared/SlideTeamBadge';
 import { SLIDE_COLORS } from '@/constants/colors';
-import { getTextColorOn, mixColors } from '@/utils/color';
+import { getLargeTextColorOn, mixColors } from '@/utils/color';
 import { getTeamColor } from '@/utils/teamColors';
 
 import { FadeIn } from './FadeIn';
@@ -30,7 +30,7 @@ export function ScoreAlertView({ alert }: { alert: ScoreAlert }): ReactElement {
   const { shape, contentWidth } = useSlideLayout();
   const sizes = SIZES[shape];
   const fill = alert.type === 'eagle' ? GOLF_COLOR : getTeamColor(alert.game[alert.side]);
-  const textColor = getTextColorOn(fill);
+  const textColor = getLargeTextColorOn(fill);
   const shade = mixColors(fill, textColor === SLIDE_COLORS.text ? '#000000' : '#ffffff', 0.45);
   return (
     <FadeIn testID="score-alert" role="alert">

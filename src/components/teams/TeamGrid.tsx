@@ -49,7 +49,7 @@ export function TeamGrid({ feed, teams, getTarget, children }: TeamGridProps): R
   );
 
   const emptyMessage = deferredQuery.trim()
-    ? `No team matches “${deferredQuery.trim()}”. Try its city or its nickname.`
+    ? `No team matches “${deferredQuery.trim()}”. Check the spelling, or try part of its name.`
     : 'Teams appear here once they are announced.';
   return (
     <FlatList

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { FONT_STYLES } from '@/constants/fonts';
-import { getTextColorOn } from '@/utils/color';
+import { getLargeTextColorOn } from '@/utils/color';
 import { getTeamColor } from '@/utils/teamColors';
 
 export type BadgeTeam = Pick<Team, 'abbreviation' | 'color' | 'alternateColor' | 'logoUrl'>;
@@ -32,7 +32,7 @@ export function TeamBadge({ team, size }: { team: BadgeTeam; size: number }): Re
 
 function Monogram({ team, size }: { team: BadgeTeam; size: number }): ReactElement {
   const fill = getTeamColor(team);
-  const textColor = getTextColorOn(fill);
+  const textColor = getLargeTextColorOn(fill);
   const fontSize = size * Math.min(0.42, 0.68 / measureText(team.abbreviation, 'numeralBold'));
   return (
     <View

@@ -7,9 +7,10 @@ import {
   type CalendarDate,
   EASTERN_TIME_ZONE,
   getCalendarDate,
+  getYear,
 } from '@rafters/domain/time/zonedTime';
 import { buildTournament } from '@rafters/domain/tournament/buildTournament';
-import { getYear, isInTournamentWeeks } from '@rafters/domain/tournament/calendar';
+import { isInTournamentWeeks } from '@rafters/domain/tournament/calendar';
 import { ROUNDS } from '@rafters/domain/tournament/rounds';
 import type { Tournament, TournamentEvent } from '@rafters/domain/tournament/tournament';
 

@@ -1,6 +1,7 @@
 import type { Game } from '@rafters/domain/games/game';
 import { getGameDate, hasStarted } from '@rafters/domain/games/gameStatus';
-import { findGameTeam, getWinnerId } from '@rafters/domain/playoffs/series';
+import { findGameTeam } from '@rafters/domain/games/gameTeams';
+import { getWinnerId } from '@rafters/domain/playoffs/series';
 import type { Spotlight, SpotlightGame, SpotlightSide } from '@rafters/domain/playoffs/spotlight';
 import type { SlideLayout } from '@rafters/domain/slides/layout';
 import { formatTime } from '@rafters/domain/time/formatTime';

@@ -1,4 +1,5 @@
-import { getYear, isBeforeTournamentWeeks } from '@rafters/domain/tournament/calendar';
+import { getYear } from '@rafters/domain/time/zonedTime';
+import { isBeforeTournamentWeeks } from '@rafters/domain/tournament/calendar';
 import { getMeetingRound, SEED_ORDER } from '@rafters/domain/tournament/rounds';
 import type { TournamentEvent } from '@rafters/domain/tournament/tournament';
 import { z } from 'zod';
