@@ -18,7 +18,7 @@ import { type SlideSet, useSlides } from '@/hooks/display/useSlides';
 import type { DisplayConnection } from '@/store/displayConnection';
 
 import { DisplayNotice, type NoticeKind } from './DisplayNotice';
-import { PausedControls } from './PausedControls';
+import { ControlsClearance, PausedControls } from './PausedControls';
 import { QuietClock } from './QuietClock';
 import { RotationView } from './RotationView';
 import { ScoreAlertView } from './ScoreAlertView';
@@ -79,6 +79,9 @@ export function DisplayPlayer({
     () => (hasBurnInShift ? shiftLayout(layout, nowMs) : layout),
     [hasBurnInShift, layout, nowMs],
   );
+  const priorityIds = content.rotation.stayOnLiveGame
+    ? getPrioritySlideIds(followedGames, nowMs)
+    : [];
   const hasControls = isPaused && !isQuiet;
   const tapLabel = isPaused ? 'Resume the rotation' : 'Pause the rotation';
 
@@ -87,13 +90,13 @@ export function DisplayPlayer({
       {isQuiet ? (
         <QuietClock />
       ) : (
-        <RotationView
-          rotation={rotation}
-          priorityIds={
-            content.rotation.stayOnLiveGame ? getPrioritySlideIds(followedGames, nowMs) : []
-          }
-          isSuspended={alert !== undefined}
-        />
+        <ControlsClearance hasControls={hasControls}>
+          <RotationView
+            rotation={rotation}
+            priorityIds={priorityIds}
+            isSuspended={alert !== undefined}
+          />
+        </ControlsClearance>
       )}
       {!isQuiet && !rotation.current && <DisplayNotice kind={getNoticeKind(slideSet)} />}
       {alert && <ScoreAlertView alert={alert} />}

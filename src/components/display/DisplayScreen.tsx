@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import { ContentGate } from '@/components/session/ContentGate';
 import { SlideLayoutContext } from '@/components/slides/shared/slideEnvironment';
-import { SLIDE_COLORS } from '@/constants/colors';
 import { useKeepAwakeWhileVisible } from '@/hooks/display/useKeepAwakeWhileVisible';
 import { useViewportLayout } from '@/hooks/display/useViewportLayout';
 import { useAccount } from '@/hooks/useAccount';
@@ -75,4 +74,4 @@ function PairedDisplay({
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: SLIDE_COLORS.background } });
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: '#000000' } });

@@ -1,8 +1,9 @@
 import type { RemoteAction } from '@rafters/domain/remote/remote';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSlideLayout } from '@/components/slides/shared/slideEnvironment';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +14,27 @@ import { useAccount } from '@/hooks/useAccount';
 import { useControlScale } from '@/hooks/useControlScale';
 import { useServices } from '@/hooks/useServices';
 
+const BAR_HEIGHT = 46;
+
+function useBarPlacement(): { bottom: number; scale: number } {
+  return { bottom: Math.max(useSafeAreaInsets().bottom, SPACING.md), scale: useControlScale() };
+}
+
+/** Reduces `children` while `hasControls`, so that the controls cover none of the paused slide. */
+export function ControlsClearance({
+  hasControls,
+  children,
+}: {
+  hasControls: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const { height, scale: layoutScale } = useSlideLayout();
+  const bar = useBarPlacement();
+  const coveredHeight = bar.bottom + BAR_HEIGHT * bar.scale + SPACING.sm;
+  const scale = hasControls ? 1 - coveredHeight / (height * layoutScale) : 1;
+  return <View style={[styles.clearance, { transform: [{ scale }] }]}>{children}</View>;
+}
+
 /** Steps through the slides, resumes, or leaves: to Home for the owner, by signing out for a display. */
 export function PausedControls({
   onCommand,
@@ -21,13 +43,12 @@ export function PausedControls({
 }): ReactElement {
   const { auth } = useServices();
   const isPaired = useAccount().session.deviceId !== null;
-  const controlScale = useControlScale('bottom');
-  const insets = useSafeAreaInsets();
+  const { bottom, scale } = useBarPlacement();
   const [isConfirming, setIsConfirming] = useState(false);
   const sendCommand = (type: RemoteAction['type']): void => onCommand({ type, slideId: null });
   return (
-    <View style={[styles.host, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <View style={[styles.bar, controlScale]}>
+    <View style={[styles.host, { bottom }]}>
+      <View style={[styles.bar, { transform: [{ scale }] }]}>
         <IconButton
           icon="play-skip-back"
           label="Previous slide"
@@ -69,6 +90,7 @@ export function PausedControls({
 }
 
 const styles = StyleSheet.create({
+  clearance: { flex: 1, transformOrigin: 'top' },
   host: {
     position: 'absolute',
     left: 0,
@@ -77,6 +99,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bar: {
+    height: BAR_HEIGHT,
+    transformOrigin: 'bottom',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -35,7 +35,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
-  const controlScale = useControlScale('center');
+  const scale = useControlScale();
   return (
     <Modal
       visible={isVisible}
@@ -50,7 +50,7 @@ export function Dialog({
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"
         >
-          <View style={[styles.dialog, controlScale]}>
+          <View style={[styles.dialog, { transform: [{ scale }] }]}>
             <Text variant="heading" role="heading" align="center">
               {title}
             </Text>
