@@ -6,7 +6,6 @@ import {
   getReactNativePersistence,
 } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 
 import { createFirebaseServices, initializeFirebase } from '@/services/firebase/firebaseServices';
@@ -34,6 +33,9 @@ export function createEmulatorServices(): ReturnType<typeof createFirebaseServic
     disableWarnings: true,
   });
   connectFirestoreEmulator(firebase.firestore, host, emulators.firestore.port);
-  connectFunctionsEmulator(firebase.functions, host, emulators.functions.port);
-  return createFirebaseServices(firebase, isBrowser ? AsyncStorage : secureStorage);
+  const functionsUrl = `http://${host}:${emulators.functions.port}/${FIREBASE_OPTIONS.projectId}/us-central1`;
+  return createFirebaseServices(
+    { ...firebase, functionsUrl },
+    isBrowser ? AsyncStorage : secureStorage,
+  );
 }

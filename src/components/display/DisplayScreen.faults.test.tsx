@@ -10,13 +10,8 @@ import {
   renderDisplay,
 } from '@test/render/renderDisplay';
 import { advanceTime } from '@test/render/renderScreen';
-import type { Functions } from 'firebase/functions';
 
 import { createFirebaseBackend } from '@/services/firebase/firebaseBackend';
-
-jest.mock('firebase/functions', () => ({
-  httpsCallable: () => () => new Promise(() => undefined),
-}));
 
 const createLiveGame = (score = 3) => ({
   follows: [GAME_FOLLOW],
@@ -75,7 +70,8 @@ describe('backend', () => {
 
   test('a request that never settles times out while the slides keep advancing', async () => {
     const { backend } = await renderDisplay({ ...createLiveGame(), texts: 'A' });
-    backend.call = createFirebaseBackend({} as Functions).call;
+    jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => undefined));
+    backend.call = createFirebaseBackend('http://127.0.0.1', () => Promise.resolve('token')).call;
 
     expect(await runFor(40)).toEqual([GAME_SLIDE_ID, 'message/A']);
     expect(screen.getByLabelText('Offline')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
-import { type Functions, getFunctions } from 'firebase/functions';
 
 import type { KeyValueStorage } from '../secureStorage';
 import type { Services } from '../services';
@@ -12,7 +11,8 @@ import { createFirestoreDatabase } from './firestoreDatabase';
 export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
-  functions: Functions;
+  /** The origin and path under which each function answers by its name. */
+  functionsUrl: string;
 }
 
 export function initializeFirebase(
@@ -23,17 +23,20 @@ export function initializeFirebase(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functionsUrl: `https://us-central1-${options.projectId}.cloudfunctions.net`,
   };
 }
 
 export function createFirebaseServices(
-  { auth, firestore, functions }: FirebaseClients,
+  { auth, firestore, functionsUrl }: FirebaseClients,
   storage: KeyValueStorage,
 ): Pick<Services, 'auth' | 'backend' | 'openDatabase' | 'storage'> {
   return {
     auth: createFirebaseAuth(auth, storage),
-    backend: createFirebaseBackend(functions),
+    backend: createFirebaseBackend(functionsUrl, async () => {
+      await auth.authStateReady();
+      return auth.currentUser?.getIdToken();
+    }),
     openDatabase: (uid) => createFirestoreDatabase(firestore, uid),
     storage,
   };
