@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { registerApp } from '@/registerApp';
 
+import { getSoakServices } from './bench/soakServices';
 import { Gallery } from './gallery/Gallery';
 import { GALLERY_PATH } from './gallery/galleryApi';
 import { createDevServices } from './standIns/devServices';
@@ -12,5 +13,5 @@ import { StandInPrompt } from './standIns/StandInPrompt';
 if (Platform.OS === 'web' && window.location.pathname === GALLERY_PATH) {
   registerRootComponent(Gallery);
 } else {
-  registerApp(createDevServices(), createElement(StandInPrompt));
+  registerApp({ ...createDevServices(), ...getSoakServices() }, createElement(StandInPrompt));
 }
