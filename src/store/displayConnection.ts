@@ -54,7 +54,11 @@ export class DisplayConnection {
     this.isRunning = true;
     const stopFunctions = [
       this.watchPreferences(),
-      database.watchRemote(deviceId, { next: (remote) => this.handleRemote(remote) }),
+      database.watchRemote(deviceId, {
+        next: (remote) => this.handleRemote(remote),
+        // A denied read can mean that access has ended, which the heartbeat confirms.
+        error: () => void this.sendHeartbeat(),
+      }),
       useConnectionStore.subscribe((state, previous) => {
         if (state.hasNetwork && !previous.hasNetwork) void this.sendHeartbeat();
       }),
