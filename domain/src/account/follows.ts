@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeByIdentity } from '../collections/memoize';
 import { type GameLeagueId, isLeagueId, isTeamLeagueId, type LeagueId } from '../leagues/leagues';
 
 export const FOLLOW_KINDS = [
@@ -57,12 +58,13 @@ export function getFollowedLeagues(follows: readonly Follow[]): LeagueId[] {
     .filter(isLeagueId);
 }
 
-export function getFollowedTeams(follows: readonly Follow[]): FollowedTeam[] {
-  return getFollowsOfKind(follows, 'team').flatMap(({ ref, label }) => {
-    const [league = '', teamId = ''] = ref.split(':');
-    return isTeamLeagueId(league) || league === 'world-cup' ? [{ league, teamId, label }] : [];
-  });
-}
+export const getFollowedTeams = memoizeByIdentity(
+  (follows: readonly Follow[]): readonly FollowedTeam[] =>
+    getFollowsOfKind(follows, 'team').flatMap(({ ref, label }) => {
+      const [league = '', teamId = ''] = ref.split(':');
+      return isTeamLeagueId(league) || league === 'world-cup' ? [{ league, teamId, label }] : [];
+    }),
+);
 
 /** A soccer club has one id in every competition, so a follow in one applies to the others. */
 export function getSharedCompetitions<League extends GameLeagueId>(

@@ -1,5 +1,5 @@
 import { type FollowedTeam, getSharedCompetitions } from '../account/follows';
-import { groupBy, isDefined } from '../collections/arrays';
+import { isDefined } from '../collections/arrays';
 import { memoizeByIdentity } from '../collections/memoize';
 import { type FeedDataByKey, type FeedKey, getFeedData } from '../feeds/feedKey';
 import type { TeamLeagueId } from '../leagues/leagues';
@@ -20,19 +20,21 @@ export function getTeamFeedKeys({ league, teamId }: LeagueTeam): FeedKey<GameLis
   return [...getSharedCompetitions(league).map(getScoreboardKey), getScheduleKey(league, teamId)];
 }
 
-const indexByTeamId = memoizeByIdentity(({ games }: GameList) =>
-  groupBy(
-    games.flatMap((game) => [game.home, game.away].map((team) => ({ teamId: team.id, game }))),
-    ({ teamId }) => teamId,
-  ),
-);
+const indexByTeamId = memoizeByIdentity(({ games }: GameList) => {
+  const gamesByTeamId = new Map<string, Game[]>();
+  for (const game of games) {
+    for (const { id } of [game.home, game.away])
+      gamesByTeamId.set(id, [...(gamesByTeamId.get(id) ?? []), game]);
+  }
+  return gamesByTeamId;
+});
 
 /** Returns every loaded game of `team` once, in start order. */
 export function getTeamGames(team: LeagueTeam, feeds: FeedDataByKey): SourcedGame[] {
   const teamGames: SourcedGame[] = [];
   for (const feedKey of getTeamFeedKeys(team)) {
     const gameList = getFeedData(feeds, feedKey);
-    for (const { game } of (gameList && indexByTeamId(gameList).get(team.teamId)) ?? []) {
+    for (const game of (gameList && indexByTeamId(gameList).get(team.teamId)) ?? []) {
       if (!teamGames.some((known) => known.game.id === game.id)) teamGames.push({ game, feedKey });
     }
   }
