@@ -11,3 +11,19 @@ export function memoizeByIdentity<Input extends object, Output>(
     return outputs.get(input) as Output;
   };
 }
+
+const MAX_CACHED_KEY_COUNT = 2000;
+
+/** Caches a number per text. The cache is emptied when it is full, so that it stays bounded. */
+export function memoizeByText(compute: (text: string) => number): (text: string) => number {
+  const outputs = new Map<string, number>();
+  return (text) => {
+    let output = outputs.get(text);
+    if (output === undefined) {
+      if (outputs.size >= MAX_CACHED_KEY_COUNT) outputs.clear();
+      output = compute(text);
+      outputs.set(text, output);
+    }
+    return output;
+  };
+}

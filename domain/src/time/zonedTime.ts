@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { memoizeByText } from '../collections/memoize';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 dayjs.extend(utc);
@@ -13,9 +14,7 @@ export type CalendarDate = string;
 
 /** Every time zone changes its offset on a multiple of this interval. */
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
-const MAX_CACHED_OFFSET_COUNT = 2000;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-const offsetCache = new Map<string, number>();
 
 // dayjs's timezone plugin is avoided: it calls `formatToParts` with a zone name, which Hermes on
 // Apple platforms mislabels for zones written like "GMT+2".
@@ -39,16 +38,13 @@ function computeOffsetMs(epochMs: number, timeZone: string): number {
 }
 
 // `Intl` calls cross into native code on Hermes, and one rotation build converts hundreds of times.
+const getIntervalOffsetMs = memoizeByText((cacheKey) => {
+  const [timeZone = '', intervalIndex] = cacheKey.split(' ');
+  return computeOffsetMs(Number(intervalIndex) * OFFSET_INTERVAL_MS, timeZone);
+});
+
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const intervalIndex = Math.floor(epochMs / OFFSET_INTERVAL_MS);
-  const cacheKey = `${timeZone} ${intervalIndex}`;
-  let offsetMs = offsetCache.get(cacheKey);
-  if (offsetMs === undefined) {
-    if (offsetCache.size >= MAX_CACHED_OFFSET_COUNT) offsetCache.clear();
-    offsetMs = computeOffsetMs(intervalIndex * OFFSET_INTERVAL_MS, timeZone);
-    offsetCache.set(cacheKey, offsetMs);
-  }
-  return offsetMs;
+  return getIntervalOffsetMs(`${timeZone} ${Math.floor(epochMs / OFFSET_INTERVAL_MS)}`);
 }
 
 /** Returns the wall clock in `timeZone`. Use it for fields and formatting, never as an instant. */
