@@ -71,7 +71,10 @@ test('a scheduled message shows only on its days, and the list says when', async
   openOwner,
   openDisplay,
 }) => {
+  // A zone that is hours from midnight, so that its weekday cannot change during the test.
+  const timeZone = Math.abs(new Date().getUTCHours() - 12) < 9 ? 'UTC' : 'Asia/Tokyo';
   const account = await createAccount({
+    profile: { timeZone },
     messages: [
       {
         text: 'Happy hour',
@@ -86,7 +89,7 @@ test('a scheduled message shows only on its days, and the list says when', async
   await owner.getByRole('button', { name: /Happy hour Showing now/ }).click();
   await owner
     .getByRole('checkbox', {
-      name: new Date().toLocaleString('en-US', { weekday: 'long', timeZone: 'America/New_York' }),
+      name: new Date().toLocaleString('en-US', { weekday: 'long', timeZone }),
     })
     .click();
   await owner.getByRole('button', { name: 'Save' }).click();

@@ -39,7 +39,7 @@ test('with the time zone set to Pacific, a game at 00:00 UTC starts in the after
   await openTab(owner, 'Rotation');
   await owner.getByRole('button', { name: /^Time zone/ }).click();
   await owner.getByLabel(/^Search by city/).fill('los angeles');
-  await owner.getByRole('radio', { name: /^Pacific Time/ }).click();
+  await owner.getByRole('radio', { name: 'Pacific Time, Los Angeles' }).click();
 
   await expect(display.getByTestId(CHIEFS_SLIDE_TEST_ID)).toContainText(
     isWinter ? '4:00 PM' : '5:00 PM',
